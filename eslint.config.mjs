@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import expo from 'eslint-config-expo/flat.js';
+import { configs as typescript } from 'typescript-eslint';
 
 const ROOT = import.meta.dirname;
 const APP = 'mobile-app';
@@ -85,7 +85,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
-    extends: [typescript.configs.strictTypeChecked],
+    extends: [typescript.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: ROOT } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',

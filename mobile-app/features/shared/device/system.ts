@@ -1,0 +1,62 @@
+import type { View } from 'react-native';
+
+export interface Clock {
+  /** Epoch milliseconds. The user can change it, so it may jump either way. */
+  now(): number;
+  /** Ticks once a second, and replaces the listener before it. */
+  startTicking(onTick: () => void): void;
+  stopTicking(): void;
+}
+
+export interface Lifecycle {
+  /** True while the app is on screen, also under a system sheet or the control centre. */
+  isInFront(): boolean;
+  /** Reports changes only. */
+  onChange(listener: (isInFront: boolean) => void): void;
+}
+
+export interface Network {
+  onReconnect(listener: () => void): void;
+}
+
+export interface Notice {
+  /** A notice replaces the one of its type that is still showing. */
+  type: string;
+  title: string;
+  message: string;
+}
+
+export interface Notifier {
+  /** Resolves to whether notifications are allowed. */
+  requestPermission(): Promise<boolean>;
+  /** Shows nothing when notifications are refused. */
+  notify(alert: Notice): Promise<void>;
+}
+
+export interface PhotoLibrary {
+  /** Saves a picture of the view, asking for write-only access where that is needed. */
+  savePictureOf(view: View): Promise<'saved' | 'refused'>;
+}
+
+/** Both sheets only open. Neither platform reliably tells whether anything was sent. */
+export interface Messaging {
+  canSendSms(): Promise<boolean>;
+  openSmsComposer(phones: string[], text: string): Promise<void>;
+  openShareSheet(text: string): Promise<void>;
+}
+
+export interface System {
+  /** A whole number from 0 to 100, or null when unknown. */
+  getBatteryPct(): Promise<number | null>;
+  setScreenKeptOn(isKeptOn: boolean): Promise<void>;
+  copyText(text: string): Promise<void>;
+  vibrate(feel: 'tap' | 'success' | 'warning'): Promise<void>;
+  openWebPage(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+  /** Opens the nearest page that the platform allows to its switch for location services. */
+  openLocationSettings(): Promise<void>;
+}
+
+export interface Log {
+  error(message: string, cause: unknown): void;
+}
