@@ -1,0 +1,50 @@
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import type { Notifier } from '@/features/shared/device';
+
+// Android fixes a channel's importance and sound once it exists. Changing them needs a new id.
+const CHANNEL = {
+  id: 'safety-alerts',
+  name: 'Safety alerts',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
+// expo-location's config plugin makes this drawable from assets/notification-icon.png.
+const SMALL_ICON = 'location_foreground_service_icon';
+
+// A tap only opens the app, but Notifee warns of every background event that has no handler.
+notifee.onBackgroundEvent(() => Promise.resolve());
+
+function isAllowed({ authorizationStatus }: NotificationSettings): boolean {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+export const notifier: Notifier = {
+  async requestPermission() {
+    return isAllowed(await notifee.requestPermission({ badge: false, carPlay: false }));
+  },
+
+  async notify({ type, title, message }) {
+    if (!isAllowed(await notifee.getNotificationSettings())) return;
+
+    await notifee.createChannel(CHANNEL);
+    await notifee.displayNotification({
+      id: type,
+      title,
+      body: message,
+      android: {
+        channelId: CHANNEL.id,
+        smallIcon: SMALL_ICON,
+        pressAction: { id: 'default' },
+        // Android 7 has no channels, and reads these two from the notification.
+        importance: CHANNEL.importance,
+        sound: CHANNEL.sound,
+      },
+      ios: { sound: 'default' },
+    });
+  },
+};

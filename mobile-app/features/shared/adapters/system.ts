@@ -1,0 +1,40 @@
+import { getBatteryLevelAsync } from 'expo-battery';
+import * as Clipboard from 'expo-clipboard';
+import * as Haptics from 'expo-haptics';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking, Platform } from 'react-native';
+import type { System } from '@/features/shared/device';
+import { setScreenKeptOn } from './keep-awake';
+
+const VIBRATIONS = {
+  tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+};
+
+export const system: System = {
+  async getBatteryPct() {
+    const fraction = await getBatteryLevelAsync();
+    return fraction < 0 ? null : Math.round(fraction * 100);
+  },
+
+  setScreenKeptOn,
+
+  async copyText(text) {
+    await Clipboard.setStringAsync(text);
+  },
+
+  vibrate: (feel) => VIBRATIONS[feel](),
+
+  async openWebPage(url) {
+    await openBrowserAsync(url);
+  },
+
+  openAppSettings: () => Linking.openSettings(),
+
+  // iOS lets an app open no settings page but its own.
+  openLocationSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+};
