@@ -1,0 +1,80 @@
+import { runOn, settle } from './support';
+
+jest.mock('expo-location', () =>
+  jest.requireActual('./fake-expo-location').createFakeExpoLocation(),
+);
+
+function launch(os) {
+  jest.resetModules();
+  runOn(os);
+  const { phone } = jest.requireMock('expo-location');
+  const { heading } = jest.requireActual('../heading');
+  return { heading, phone };
+}
+
+it.each([
+  { os: 'android', trueHeading: -7, trueDeg: 353 },
+  { os: 'android', trueHeading: -1, trueDeg: null },
+  { os: 'android', trueHeading: 0, trueDeg: 0 },
+  { os: 'ios', trueHeading: -7, trueDeg: null },
+  { os: 'ios', trueHeading: 0, trueDeg: 0 },
+  { os: 'ios', trueHeading: 359, trueDeg: 359 },
+])('reads a true heading of $trueHeading on $os as $trueDeg', async (row) => {
+  const { heading, phone } = launch(row.os);
+  const onHeading = jest.fn();
+  heading.watch(onHeading, jest.fn());
+  await settle();
+
+  phone.watches[0].send({ magHeading: 3, trueHeading: row.trueHeading });
+
+  expect(onHeading).toHaveBeenCalledWith({ magneticDeg: 3, trueDeg: row.trueDeg });
+});
+
+it('drops a magnetic heading that iOS marks as unknown', async () => {
+  const { heading, phone } = launch('ios');
+  const onHeading = jest.fn();
+  heading.watch(onHeading, jest.fn());
+  await settle();
+
+  phone.watches[0].send({ magHeading: -1, trueHeading: -1 });
+
+  expect(onHeading).not.toHaveBeenCalled();
+});
+
+it('serves every watcher from the one watch that Android feeds', async () => {
+  const { heading, phone } = launch('android');
+  const [first, second] = [jest.fn(), jest.fn()];
+  heading.watch(first, jest.fn());
+  heading.watch(second, jest.fn());
+  await settle();
+
+  phone.watches.at(-1).send({ magHeading: 90, trueHeading: 93 });
+
+  expect(first).toHaveBeenCalledTimes(1);
+  expect(second).toHaveBeenCalledTimes(1);
+});
+
+it('removes the watch only when its last watcher leaves', async () => {
+  const { heading, phone } = launch('android');
+  const stopFirst = heading.watch(jest.fn(), jest.fn());
+  const stopSecond = heading.watch(jest.fn(), jest.fn());
+
+  stopFirst();
+  await settle();
+  expect(phone.watches).toHaveLength(1);
+
+  stopSecond();
+  await settle();
+  expect(phone.watches).toHaveLength(0);
+});
+
+it('reports a missing permission, about which Android stays silent', async () => {
+  const { heading, phone } = launch('android');
+  phone.permission = { status: 'denied', granted: false };
+  const onError = jest.fn();
+
+  heading.watch(jest.fn(), onError);
+  await settle();
+
+  expect(onError).toHaveBeenCalledWith(new Error('The system heading needs location permission'));
+});

@@ -1,0 +1,52 @@
+import notifee, { AndroidImportance, AuthorizationStatus } from '@notifee/react-native';
+import { notifier } from '../notifier';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+
+const longStop = { type: 'longStop', title: 'Long stop', message: 'No movement for 10 min' };
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
+
+it.each([
+  ['NOT_DETERMINED', false],
+  ['DENIED', false],
+  ['AUTHORIZED', true],
+  ['PROVISIONAL', true],
+])('answers a permission request that ends as %s with %s', async (status, isAllowed) => {
+  notifee.requestPermission.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus[status],
+  });
+
+  expect(await notifier.requestPermission()).toBe(isAllowed);
+});
+
+it('shows an alert under its type, so that it replaces the one before', async () => {
+  await notifier.notify(longStop);
+
+  expect(notifee.displayNotification).toHaveBeenCalledWith(
+    expect.objectContaining({ id: 'longStop', title: 'Long stop', body: 'No movement for 10 min' }),
+  );
+});
+
+it('makes an alert audible, which neither platform does by default', async () => {
+  await notifier.notify(longStop);
+
+  const [channel] = notifee.createChannel.mock.lastCall;
+  expect(channel).toMatchObject({ importance: AndroidImportance.HIGH, sound: 'default' });
+  expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+    android: { channelId: channel.id },
+    ios: { sound: 'default' },
+  });
+});
+
+it('shows nothing when notifications are refused', async () => {
+  notifee.getNotificationSettings.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  });
+
+  await notifier.notify(longStop);
+
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+});
