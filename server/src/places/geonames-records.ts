@@ -1,0 +1,65 @@
+import { tzOffset } from '@date-fns/tz';
+import { LRUCache } from 'lru-cache';
+import type { GeoNamesRow } from './geonames-row';
+import type { AreaRecord, PlaceKind, PlaceRecord } from './place';
+
+/** Matched against "class.code", in order. The rest (houses, hotels, bus stops) is left out. */
+const KINDS: [RegExp, PlaceKind][] = [
+  [/^T\.(PK|PKS|MT|MTS|VLC)$/, 'mountain'],
+  // Historical, abandoned and destroyed settlements can be visited, but name no one's position.
+  [/^P\.PPL[HQW]$/, 'landscape'],
+  [/^P\./, 'settlement'],
+  // Other terrain, parks and regions; lakes, reservoirs, glaciers, waterfalls and fjords.
+  [/^[TL]\.|^H\.(LK|LKS|LKC|RSV|GLCR|FLLS|FJD)$/, 'landscape'],
+  // Huts, inns, resorts, viewpoints, observatories, towers, stations, castles and monasteries.
+  [/^S\.(HUT|RHSE|RSRT|OBPT|OBS|TOWR|RSTN|CSTL|MSTY)$/, 'building'],
+  [/^A\.ADM[1-4]$/, 'district'],
+];
+
+const COUNTRY_CODE = /^PCL(?!H)/;
+const REGION_CODE = 'ADM1';
+
+const UNKNOWN_DEM = -9999;
+
+/** Null for a row that is no destination, or that lacks the country and clock to describe one. */
+export function toPlaceRecord(row: GeoNamesRow): PlaceRecord | null {
+  const feature = `${row.featureClass}.${row.featureCode}`;
+  const kind = KINDS.find(([pattern]) => pattern.test(feature))?.[1];
+  if (!kind || !row.name || !row.country || !timeZoneChecks.memo(row.timeZone)) return null;
+  return {
+    kind,
+    name: row.name,
+    asciiName: row.asciiName,
+    alternateNames: row.alternateNames,
+    lat: row.lat,
+    lon: row.lon,
+    elevationM: bestElevationM(row),
+    country: row.country,
+    admin1: row.admin1,
+    timeZone: row.timeZone,
+    population: row.population ?? 0,
+  };
+}
+
+/** Null for a row that is neither a country of today nor one of its regions. */
+export function toAreaRecord(row: GeoNamesRow): AreaRecord | null {
+  const isCountry = COUNTRY_CODE.test(row.featureCode);
+  if (!isCountry && row.featureCode !== REGION_CODE) return null;
+  return {
+    names: [row.name, row.asciiName, ...row.alternateNames],
+    country: row.country,
+    admin1: isCountry ? null : row.admin1,
+  };
+}
+
+/** The terrain model cuts summits down, so it only fills in for a missing height or a false 0. */
+function bestElevationM({ elevation, dem }: GeoNamesRow): number | null {
+  if (elevation !== null && elevation !== 0) return elevation;
+  return dem === UNKNOWN_DEM ? null : dem;
+}
+
+/** Remembered, because the check is slow and millions of rows share a few hundred zones. */
+const timeZoneChecks = new LRUCache<string, boolean>({
+  max: 1000,
+  memoMethod: (name) => name !== '' && !Number.isNaN(tzOffset(name, new Date(0))),
+});
