@@ -1,0 +1,21 @@
+import cors from '@fastify/cors';
+import { buildApp } from '../src/app';
+import { runCommand } from '../src/run-command';
+import { DEFAULT_PORT, DEFAULT_REQUESTS_PER_MINUTE } from '../src/settings';
+import { createStandInSources } from './stand-in-sources';
+
+// Every interface, so that a phone on the same network reaches the server.
+const host = process.env.HOST ?? '0.0.0.0';
+const port = Number(process.env.PORT ?? DEFAULT_PORT);
+
+await runCommand('The dev server cannot start', async () => {
+  const app = await buildApp(createStandInSources(Date.now), {
+    requestsPerMinute: DEFAULT_REQUESTS_PER_MINUTE,
+    logger: { level: 'error' },
+  });
+  // Only the browser preview needs it: a phone app has no origin.
+  await app.register(cors);
+
+  const address = await app.listen({ host, port });
+  console.log(`Hypso's dev server, with made-up weather: ${address}`);
+});

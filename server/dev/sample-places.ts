@@ -1,0 +1,58 @@
+// Positions and heights are approximate.
+
+export type SamplePlace = [
+  names: string,
+  lat: number,
+  lon: number,
+  elevationM: number,
+  countryAndRegion: string,
+  timeZone: string,
+];
+
+export const MOUNTAINS: SamplePlace[] = [
+  ['Rigi,Rigi Kulm', 47.0567, 8.4853, 1798, 'CH-SZ', 'Europe/Zurich'],
+  ['Pilatus', 46.979, 8.2552, 2119, 'CH-OW', 'Europe/Zurich'],
+  ['Matterhorn,Cervino,Cervin', 45.9764, 7.6586, 4478, 'CH-VS', 'Europe/Zurich'],
+  ['Jungfrau', 46.5368, 7.9626, 4158, 'CH-BE', 'Europe/Zurich'],
+  ['Mönch', 46.5584, 7.9973, 4107, 'CH-BE', 'Europe/Zurich'],
+  ['Eiger', 46.5776, 8.0053, 3967, 'CH-BE', 'Europe/Zurich'],
+  ['Säntis', 47.2494, 9.3433, 2502, 'CH-AR', 'Europe/Zurich'],
+  ['Mont Blanc,Monte Bianco', 45.8326, 6.8652, 4806, 'FR', 'Europe/Paris'],
+  ['Zugspitze', 47.4211, 10.9853, 2962, 'DE', 'Europe/Berlin'],
+  ['Großglockner', 47.0745, 12.6939, 3798, 'AT', 'Europe/Vienna'],
+  ['Ben Nevis', 56.7969, -5.0036, 1345, 'GB-SCT', 'Europe/London'],
+  ['Pico del Teide', 28.2724, -16.6425, 3715, 'ES', 'Atlantic/Canary'],
+  ['Kilimanjaro', -3.0758, 37.3533, 5895, 'TZ', 'Africa/Dar_es_Salaam'],
+  ['Table Mountain', -33.9628, 18.4098, 1085, 'ZA', 'Africa/Johannesburg'],
+  ['Mount Everest,Sagarmatha', 27.9881, 86.925, 8849, 'NP', 'Asia/Kathmandu'],
+  ['Mount Fuji,Fujisan,富士山', 35.3606, 138.7274, 3776, 'JP', 'Asia/Tokyo'],
+  ['Huangshan,Yellow Mountain,黄山', 30.125, 118.1667, 1864, 'CN', 'Asia/Shanghai'],
+  ['Alishan,阿里山', 23.5103, 120.8025, 2216, 'TW', 'Asia/Taipei'],
+  ['Mount Bromo', -7.9425, 112.953, 2329, 'ID', 'Asia/Jakarta'],
+  ['Aoraki,Mount Cook', -43.595, 170.1418, 3724, 'NZ', 'Pacific/Auckland'],
+  ['Haleakalā', 20.7097, -156.2533, 3055, 'US-HI', 'Pacific/Honolulu'],
+  ['Mount Rainier', 46.8529, -121.7604, 4392, 'US-WA', 'America/Los_Angeles'],
+  ['Mount Whitney', 36.5786, -118.292, 4421, 'US-CA', 'America/Los_Angeles'],
+  ['Aconcagua', -32.6532, -70.0109, 6961, 'AR', 'America/Argentina/Mendoza'],
+];
+
+export const SETTLEMENTS: SamplePlace[] = [
+  ['Kleine Scheidegg', 46.5853, 7.9614, 2061, 'CH-BE', 'Europe/Zurich'],
+  ['Grindelwald', 46.6242, 8.0414, 1034, 'CH-BE', 'Europe/Zurich'],
+  ['Interlaken', 46.6863, 7.8632, 566, 'CH-BE', 'Europe/Zurich'],
+  ['Zermatt', 46.0207, 7.7491, 1608, 'CH-VS', 'Europe/Zurich'],
+  ['Luzern,Lucerne', 47.0502, 8.3093, 435, 'CH-LU', 'Europe/Zurich'],
+  ['Zürich', 47.3769, 8.5417, 408, 'CH-ZH', 'Europe/Zurich'],
+  ['St. Moritz', 46.4983, 9.839, 1822, 'CH-GR', 'Europe/Zurich'],
+  ['Chamonix', 45.9237, 6.8694, 1035, 'FR', 'Europe/Paris'],
+  ['Innsbruck', 47.2692, 11.4041, 574, 'AT', 'Europe/Vienna'],
+  ['Tromsø,Tromso', 69.6492, 18.9553, 10, 'NO', 'Europe/Oslo'],
+  ['Kathmandu', 27.7172, 85.324, 1400, 'NP', 'Asia/Kathmandu'],
+  ['Namche Bazaar', 27.8069, 86.714, 3440, 'NP', 'Asia/Kathmandu'],
+  ['Queenstown', -45.0312, 168.6626, 330, 'NZ', 'Pacific/Auckland'],
+  ['Cape Town', -33.9249, 18.4241, 25, 'ZA', 'Africa/Johannesburg'],
+  ['Banff', 51.1784, -115.5708, 1383, 'CA', 'America/Edmonton'],
+  ['Boulder', 40.015, -105.2705, 1655, 'US-CO', 'America/Denver'],
+  ['Cusco,Cuzco', -13.532, -71.9675, 3399, 'PE', 'America/Lima'],
+  ['La Paz', -16.4897, -68.1193, 3640, 'BO', 'America/La_Paz'],
+];
