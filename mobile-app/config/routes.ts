@@ -1,0 +1,25 @@
+/** The screens that take no parameters. */
+export type PlainRoute =
+  | 'Onboarding'
+  | 'Tabs'
+  | 'CheckIn'
+  | 'AltitudeSafety'
+  | 'Calibration'
+  | 'Sos'
+  | 'Hiking'
+  | 'PastHikes'
+  | 'Compass'
+  | 'Level'
+  | 'Weather'
+  | 'WeatherTrend'
+  | 'Theme'
+  | 'Profile'
+  | 'SkinType'
+  | 'ComfortLog'
+  | 'Contacts'
+  | 'SosNote'
+  | 'Paywall';
+
+export type StackRoutes = Record<PlainRoute, undefined> & { HikeSummary: { sessionId: string } };
+
+export type TabRoutes = Record<'Dashboard' | 'Tools' | 'CloudGlow' | 'Settings', undefined>;
