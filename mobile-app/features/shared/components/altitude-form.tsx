@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { parseAltitude } from '../utils/parse-altitude';
+import type { Units } from '../utils/units';
+import { AltitudeField } from './altitude-field';
+import { Button } from './button';
+
+interface AltitudeFormProps {
+  label: string;
+  submitLabel: string;
+  units: Units;
+  /** Why no altitude can be taken just now. */
+  refusal?: string;
+  onSubmit: (altitudeM: number) => void;
+}
+
+export function AltitudeForm({ label, submitLabel, units, refusal, onSubmit }: AltitudeFormProps) {
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState<string>();
+
+  function submit() {
+    const parsed =
+      refusal === undefined ? parseAltitude(text, units) : { problem: refusal, value: undefined };
+    setProblem(parsed.problem);
+    if (parsed.value === undefined) return;
+    Keyboard.dismiss();
+    onSubmit(parsed.value);
+  }
+
+  return (
+    <>
+      <AltitudeField
+        label={label}
+        units={units}
+        value={text}
+        problem={problem}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+      />
+      <Button label={submitLabel} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { HelperText, TextInput, type TextInputProps } from 'react-native-paper';
+import { usePalette } from '../hooks/use-palette';
+
+export interface FieldProps extends Omit<TextInputProps, 'error' | 'ref'> {
+  label: string;
+  problem?: string;
+}
+
+export function Field({ label, problem, ...props }: FieldProps) {
+  const hasProblem = problem !== undefined;
+  return (
+    <View>
+      <TextInput
+        mode="outlined"
+        label={label}
+        accessibilityLabel={label}
+        error={hasProblem}
+        keyboardAppearance={usePalette().isDark ? 'dark' : 'light'}
+        {...props}
+      />
+      {hasProblem && (
+        <HelperText type="error" role="alert" aria-live="polite">
+          {problem}
+        </HelperText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import type { RootState } from '@/app/store-types';
+import { FIGURE_SIZE } from '@/constants/typography';
+import { usePalette } from '../hooks/use-palette';
+import { useAppSelector } from '../hooks/use-store';
+import type { TileText } from '../utils/tile-text';
+import { Figure } from './figure';
+import { Panel } from './panel';
+import { Caption, Label } from './text';
+
+const UNIT_SCALE = 0.6;
+
+interface TileProps extends TileText {
+  isLarge?: boolean;
+}
+
+export function Tile({ label, value, caption, isStale = false, isLarge = false }: TileProps) {
+  const { background, text, mutedText } = usePalette();
+  const [number, ...unit] = value.split(' ');
+  const size = isLarge ? FIGURE_SIZE.large : FIGURE_SIZE.medium;
+  const color = isStale ? mutedText : text;
+
+  return (
+    <Panel
+      padding="tight"
+      accessible
+      aria-label={[label, value, caption].filter(Boolean).join(', ')}
+      style={[
+        !isLarge && styles.inRow,
+        isStale && [styles.stale, { backgroundColor: background, borderColor: mutedText }],
+      ]}
+    >
+      <Label>{label}</Label>
+      <Figure size={size} color={color}>
+        {number}
+        {unit.length > 0 && (
+          <Figure size={size * UNIT_SCALE} color={mutedText}>{` ${unit.join(' ')}`}</Figure>
+        )}
+      </Figure>
+      {caption !== undefined && <Caption>{caption}</Caption>}
+    </Panel>
+  );
+}
+
+export type TileSelector = (state: RootState) => TileText;
+
+interface LiveTileProps {
+  select: TileSelector;
+  isLarge?: boolean;
+}
+
+/** Follows the store by itself, so a new value renders this tile and nothing around it. */
+export function LiveTile({ select, isLarge }: LiveTileProps) {
+  return <Tile isLarge={isLarge} {...useAppSelector(select)} />;
+}
+
+const styles = StyleSheet.create({
+  inRow: { flexGrow: 1 },
+  stale: { borderStyle: 'dashed' },
+});

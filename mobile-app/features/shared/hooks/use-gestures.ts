@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+
+/** The native default of 200 ms is too quick for cold or gloved hands. */
+const LONGEST_TAP_GAP_MS = 350;
+
+// Without `runOnJS`, a callback that navigates or dispatches would crash on the UI thread.
+
+export const useDoubleTap = (testId: string, onDoubleTap: () => void) =>
+  useMemo(
+    () =>
+      Gesture.Tap()
+        .numberOfTaps(2)
+        .maxDelay(LONGEST_TAP_GAP_MS)
+        .runOnJS(true)
+        .withTestId(testId)
+        .onStart(onDoubleTap),
+    [testId, onDoubleTap],
+  );
+
+export const useLongPress = (testId: string, onLongPress: () => void) =>
+  useMemo(
+    () => Gesture.LongPress().runOnJS(true).withTestId(testId).onStart(onLongPress),
+    [testId, onLongPress],
+  );

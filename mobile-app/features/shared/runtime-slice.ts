@@ -1,0 +1,86 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** Something outside the app has failed. The app carries on, and tells the user. */
+export type Fault = 'saving' | 'loading' | 'gps' | 'barometer' | 'backgroundGps';
+
+interface RuntimeState {
+  /** The time of the latest sample or tick. Selectors take ages from it. */
+  now: number;
+  /** When the app came to the front, or null while it is behind. */
+  frontSinceTs: number | null;
+  /** When a reading was last stored, or null if none has been since coming to the front. */
+  lastStoredTs: number | null;
+  isReady: boolean;
+  communityUrl: string | null;
+  faults: Fault[];
+}
+
+const initialState: RuntimeState = {
+  now: 0,
+  frontSinceTs: null,
+  lastStoredTs: null,
+  isReady: false,
+  communityUrl: null,
+  faults: [],
+};
+
+export const runtimeSlice = createSlice({
+  name: 'runtime',
+  initialState,
+  reducers: {
+    timePassed(state, { payload: now }: PayloadAction<number>) {
+      state.now = now;
+    },
+    cameToFront(state, { payload: now }: PayloadAction<number>) {
+      state.now = now;
+      state.frontSinceTs = now;
+      state.lastStoredTs = null;
+    },
+    leftFront(state) {
+      state.frontSinceTs = null;
+    },
+    stateStored(state) {
+      state.lastStoredTs = state.now;
+    },
+    becameReady(state, { payload }: PayloadAction<Pick<RuntimeState, 'communityUrl'>>) {
+      state.communityUrl = payload.communityUrl;
+      state.isReady = true;
+    },
+    faultFound(state, { payload: fault }: PayloadAction<Fault>) {
+      if (!state.faults.includes(fault)) state.faults.push(fault);
+    },
+    faultCleared(state, { payload: fault }: PayloadAction<Fault>) {
+      if (state.faults.includes(fault))
+        state.faults = state.faults.filter((other) => other !== fault);
+    },
+  },
+  selectors: {
+    selectNow: (state) => state.now,
+    selectFrontSinceTs: (state) => state.frontSinceTs,
+    selectIsInFront: (state) => state.frontSinceTs !== null,
+    selectLastStoredTs: (state) => state.lastStoredTs,
+    selectIsReady: (state) => state.isReady,
+    selectCommunityUrl: (state) => state.communityUrl,
+    selectFaults: (state) => state.faults,
+  },
+});
+
+export const {
+  timePassed,
+  cameToFront,
+  leftFront,
+  stateStored,
+  becameReady,
+  faultFound,
+  faultCleared,
+} = runtimeSlice.actions;
+
+export const {
+  selectNow,
+  selectFrontSinceTs,
+  selectIsInFront,
+  selectLastStoredTs,
+  selectIsReady,
+  selectCommunityUrl,
+  selectFaults,
+} = runtimeSlice.selectors;

@@ -1,0 +1,9 @@
+/** Stands for a value that is missing. The caption beside it says why. */
+export const DASH = '–';
+
+export interface TileText {
+  label: string;
+  value: string;
+  caption?: string;
+  isStale?: boolean;
+}
