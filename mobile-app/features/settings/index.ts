@@ -1,0 +1,2 @@
+export * from './profile-slice';
+export * from './settings-slice';
