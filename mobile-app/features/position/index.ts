@@ -1,0 +1,6 @@
+export * from './position-slice';
+export * from './position-texts';
+export * from './services/position-service';
+export { selectSunToday } from './sun-selectors';
+export * from './utils/coordinates';
+export * from './utils/sea-level-fix';

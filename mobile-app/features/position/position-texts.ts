@@ -1,0 +1,54 @@
+import type { RootState } from '@/app/store-types';
+import { selectUnits } from '@/features/settings';
+import {
+  DASH,
+  formatClock,
+  formatMargin,
+  formatQuiet,
+  formatSpan,
+  type LocationAccess,
+  selectNow,
+} from '@/features/shared';
+import { selectFix, selectLiveFix, selectLocationAccess } from './position-slice';
+import { selectNextSunEvent, selectSunToday } from './sun-selectors';
+import { formatDecimal, formatDms } from './utils/coordinates';
+
+const NO_FIX_REASONS: Record<LocationAccess, string> = {
+  notAsked: 'Location is not allowed',
+  refused: 'Location is not allowed',
+  switchedOff: 'Location is switched off',
+  approximate: 'Waiting for GPS',
+  granted: 'Waiting for GPS',
+};
+
+export const selectNoFixReason = (state: RootState) =>
+  NO_FIX_REASONS[selectLocationAccess(state) ?? 'granted'];
+
+export function selectCoordinateTexts(state: RootState) {
+  const fix = selectFix(state);
+  if (!fix) return null;
+  return {
+    decimal: formatDecimal(fix),
+    dms: formatDms(fix),
+    margin: fix.accuracyM === null ? null : formatMargin(fix.accuracyM, selectUnits(state)),
+    age: selectLiveFix(state) ? null : formatQuiet(fix.ts, selectNow(state)),
+  };
+}
+
+export function selectSunTexts(state: RootState) {
+  const today = selectSunToday(state);
+  if (!today) return { sunrise: DASH, sunset: DASH, caption: 'Needs a position' };
+
+  const listed = (times: number[]) => times.map(formatClock).join(', ') || DASH;
+  const next = selectNextSunEvent(state);
+  const isPolar = today.sunrises.length + today.sunsets.length === 0;
+  const captions = [
+    isPolar && (today.isUpAtStart ? 'The sun stays up all day' : 'The sun stays down all day'),
+    next && `${next.isSunrise ? 'Sunrise' : 'Sunset'} in ${formatSpan(next.inMs)}`,
+  ];
+  return {
+    sunrise: listed(today.sunrises),
+    sunset: listed(today.sunsets),
+    caption: captions.filter(Boolean).join('. '),
+  };
+}
