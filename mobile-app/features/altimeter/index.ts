@@ -1,0 +1,11 @@
+export * from './altimeter-selectors';
+export { altimeterSlice, barometerAccessRead } from './altimeter-slice';
+export * from './altimeter-texts';
+export { selectGpsTile, selectReferenceTile } from './calibration-selectors';
+export { deleteLooseReadingsBefore } from './repositories/reading-repository';
+export * from './services/altimeter-service';
+export { loadRecentReadings, recordReading, restoreHistory } from './services/history-service';
+export type { Altitude } from './utils/altitude';
+export * from './utils/atmosphere';
+export * from './utils/format-altitude';
+export * from './utils/reading';

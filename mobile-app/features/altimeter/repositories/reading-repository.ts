@@ -1,0 +1,39 @@
+import { insert, type Query, type Statement } from '@/features/shared';
+import { type Reading, readingSchema } from '../utils/reading';
+
+export const insertReading = (reading: Reading, sessionId: string | null) =>
+  insert('readings', { ...reading, sessionId });
+
+export const reviseReading = ({
+  altitudeM,
+  errorM,
+  source,
+  settledTs,
+  ts,
+}: Reading): Statement => ({
+  sql: 'UPDATE readings SET altitudeM = ?, errorM = ?, source = ?, settledTs = ? WHERE ts = ?',
+  params: [altitudeM, errorM, source, settledTs, ts],
+});
+
+/** A hike's readings stay until the hike is deleted. */
+export const deleteLooseReadingsBefore = (ts: number): Statement => ({
+  sql: 'DELETE FROM readings WHERE sessionId IS NULL AND ts < ?',
+  params: [ts],
+});
+
+/** The last reading of each step. With `MAX`, SQLite takes the other columns from that same row. */
+export const readingsBetween = (fromTs: number, toTs: number, stepMs: number): Query<Reading> => ({
+  sql: `SELECT * FROM readings WHERE id IN (
+          SELECT id FROM (
+            SELECT id, MAX(ts) FROM readings WHERE ts BETWEEN ? AND ? GROUP BY CAST(ts / ? AS INTEGER)
+          )
+        ) ORDER BY ts`,
+  params: [fromTs, toTs, stepMs],
+  row: readingSchema,
+});
+
+export const lastReadingBefore = (ts: number): Query<Reading> => ({
+  sql: 'SELECT * FROM readings WHERE ts < ? ORDER BY ts DESC LIMIT 1',
+  params: [ts],
+  row: readingSchema,
+});

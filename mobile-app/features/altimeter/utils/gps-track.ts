@@ -1,0 +1,65 @@
+import { distanceBetweenM, GPS_QUIET_MS } from '@/features/position';
+import { isRecent, MINUTE_MS, SECOND_MS } from '@/features/shared';
+import { type Belief, believe, blur, carry, fade } from './belief';
+import { type AltitudeFix, marginM, typicalErrorM } from './gps-error';
+import { weighFix } from './weigh-fix';
+
+/** The altitude by GPS alone. It may change only as the phone moves, so at rest it holds still. */
+export interface GpsTrack {
+  fix: AltitudeFix;
+  /** `slope` is metres up for each metre along. */
+  belief: Belief<'altitudeM' | 'slope'>;
+  trustS: number;
+}
+
+// Mountain ground is typically this steep, and keeps its slope this far.
+const SLOPE_SPREAD = 0.22;
+const SLOPE_MEMORY_M = 1000;
+
+/** Bumps and turns that no slope foresees, as a share of the speed. */
+const ROUGHNESS = 0.3;
+
+/** A climber on a rock face gains height at a speed that GPS reads as none. */
+const CREEP_MS = 0.1;
+
+/** With no barometer to vouch for the belief, it holds out against GPS only briefly. */
+const MOST_TRUST_S = 120;
+
+/** After a longer gap the phone could be anywhere. */
+const LONGEST_GAP_MS = MINUTE_MS;
+
+export function followFix(track: GpsTrack | null, fix: AltitudeFix): GpsTrack {
+  const seen = { value: fix.altitudeM, variance: typicalErrorM(fix) ** 2 };
+  if (!track || !isRecent(track.fix.ts, fix.ts, LONGEST_GAP_MS)) {
+    const slope = { value: 0, variance: SLOPE_SPREAD ** 2 };
+    return { fix, belief: believe({ altitudeM: seen, slope }), trustS: 0 };
+  }
+
+  const gapS = (fix.ts - track.fix.ts) / SECOND_MS;
+  if (gapS <= 0) return track;
+
+  // Android reports a speed of 0 when it does not know.
+  const movedM = fix.speedMs ? fix.speedMs * gapS : distanceBetweenM(track.fix, fix);
+  const alongM = movedM + CREEP_MS * gapS;
+
+  const uphill = carry(track.belief, 'slope', 'altitudeM', alongM);
+  const bumpy = blur(uphill, 'altitudeM', (ROUGHNESS * alongM) ** 2 / gapS);
+  const expected = fade(bumpy, 'slope', Math.exp(-alongM / SLOPE_MEMORY_M), SLOPE_SPREAD);
+
+  const { belief, trustS } = weighFix({
+    belief: expected,
+    name: 'altitudeM',
+    seen,
+    gapS,
+    trustS: track.trustS,
+  });
+  return { fix, belief, trustS: Math.min(trustS, MOST_TRUST_S) };
+}
+
+export const isTrackLive = (track: GpsTrack, now: number) =>
+  isRecent(track.fix.ts, now, GPS_QUIET_MS);
+
+export const trackedAltitude = ({ belief }: GpsTrack) => ({
+  altitudeM: belief.best.altitudeM,
+  errorM: marginM(belief.covariance.altitudeM.altitudeM),
+});

@@ -1,0 +1,46 @@
+import { type Belief, type Guess, observe, replace, surprise } from './belief';
+
+/** A GPS error lasts about this long, so all the fixes in that time are worth one opinion. */
+const ERROR_MEMORY_S = 40;
+
+/** A fix this surprising counts half. Beyond it the weight falls away fast. */
+const HALF_WEIGHT_SURPRISE = 1.8;
+
+const DISAGREEING_SURPRISE = 3;
+
+/** After a gap, one fix speaks for this much time and no more. */
+const LONGEST_SAY_S = 10;
+
+interface Weighing<Name extends string> {
+  belief: Belief<Name>;
+  /** The quantity that the fix measures. */
+  name: NoInfer<Name>;
+  seen: Guess;
+  /** The time since the fix before. */
+  gapS: number;
+  /** How long GPS has agreed with the belief, less how long it has disagreed. */
+  trustS: number;
+}
+
+/** Weighs one fix against a belief. GPS wins outright only once it has used up the trust. */
+export function weighFix<Name extends string>({
+  belief,
+  name,
+  seen,
+  gapS,
+  trustS,
+}: Weighing<Name>) {
+  const surprised = surprise(belief, name, seen);
+  const sayS = Math.min(gapS, LONGEST_SAY_S);
+  const trustLeftS = trustS + (surprised < DISAGREEING_SURPRISE ? sayS : -sayS);
+  if (trustLeftS < 0) return { belief: replace(belief, name, seen), trustS: 0, hasGpsWon: true };
+
+  const freshness = Math.min(1, gapS / ERROR_MEMORY_S);
+  const plausibility = 1 / (1 + (surprised / HALF_WEIGHT_SURPRISE) ** 4);
+  const variance = seen.variance / (freshness * plausibility);
+  return {
+    belief: observe(belief, name, { ...seen, variance }),
+    trustS: trustLeftS,
+    hasGpsWon: false,
+  };
+}
