@@ -1,0 +1,3 @@
+export { riskSlice, savedRisk, selectAssessment } from './risk-slice';
+export { selectAscentTile } from './risk-texts';
+export * from './services/risk-service';

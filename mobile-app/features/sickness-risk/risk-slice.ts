@@ -1,0 +1,54 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { selectAltitude, selectHistory, selectThisMinute } from '@/features/altimeter';
+import { selectActiveProfile } from '@/features/settings';
+import { createAppSelector, mergeRestored, restoredAction } from '@/features/shared';
+import { assess } from './utils/assessment';
+import { type Answer, summariseLastDay } from './utils/last-day';
+import type { RiskLevel } from './utils/risk';
+
+export interface AlertedLevel {
+  level: RiskLevel;
+  /** When the user was last at that level. */
+  reachedTs: number;
+}
+
+interface RiskState {
+  answer: Answer | null;
+  alerted: AlertedLevel | null;
+}
+
+const initialState: RiskState = { answer: null, alerted: null };
+
+export const riskSlice = createSlice({
+  name: 'risk',
+  initialState,
+  reducers: {
+    yesterdayAnswered(state, { payload }: PayloadAction<Answer>) {
+      state.answer = payload;
+    },
+    alertedLevelReached(state, { payload }: PayloadAction<AlertedLevel>) {
+      state.alerted = payload;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(restoredAction('risk'), mergeRestored),
+});
+
+export const savedRisk = {
+  name: riskSlice.name,
+  schema: z.object({
+    answer: z.object({ ts: z.number(), altitudeM: z.number().nullable() }).nullable(),
+  }),
+};
+
+export const { yesterdayAnswered, alertedLevelReached } = riskSlice.actions;
+
+export const selectLastDay = createAppSelector(
+  [selectHistory, (state) => state.risk.answer, selectThisMinute],
+  summariseLastDay,
+);
+
+export const selectAssessment = createAppSelector(
+  [selectAltitude, selectLastDay, selectActiveProfile],
+  assess,
+);

@@ -1,0 +1,44 @@
+import type { Altitude } from '@/features/altimeter';
+import type { Profile } from '@/features/settings';
+import { type Ascent, measureAscent } from './ascent';
+import { breathedHeight, type LastDay } from './last-day';
+import { assessRisk, rankOf, type Risk, type RiskLevel } from './risk';
+
+export interface Assessment extends Risk, Ascent {
+  altitudeM: number;
+  /** Whether the level would be lower without the assumed altitude for yesterday. */
+  restsOnAssumption: boolean;
+  /** The level that holds without the assumption, and at the low end of the altitude's ±. */
+  sureLevel: RiskLevel;
+}
+
+export function assess(
+  altitude: Altitude | null,
+  lastDay: LastDay,
+  profile: Profile | null,
+): Assessment | null {
+  const here = altitude && breathedHeight(altitude);
+  if (!here) return null;
+
+  const { altitudeM, errorM } = here;
+  const { ascentM, knownAscentM, descentM, isAssumed } = measureAscent(here, lastDay);
+  // Whole metres, as they are shown: a screen that reads 2,500 m must not say None.
+  const riskAt = (atM: number, upM: number) =>
+    assessRisk(Math.round(atM), Math.round(upM), profile);
+
+  const { level, baseLevel, cause } = riskAt(altitudeM, ascentM);
+  const known = riskAt(altitudeM, knownAscentM).level;
+  const atLowEnd = riskAt(altitudeM - errorM, knownAscentM - errorM).level;
+  return {
+    level,
+    baseLevel,
+    cause,
+    altitudeM,
+    ascentM,
+    knownAscentM,
+    descentM,
+    isAssumed,
+    restsOnAssumption: known !== level,
+    sureLevel: rankOf(atLowEnd) < rankOf(known) ? atLowEnd : known,
+  };
+}
