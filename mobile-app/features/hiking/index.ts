@@ -1,0 +1,6 @@
+export { hikingSlice, savedHiking, selectIsRecording, selectSession } from './hiking-slice';
+export { selectSpeedTile } from './hiking-texts';
+export * from './services/hike-service';
+export * from './services/pace-service';
+export * from './services/past-hikes-service';
+export type { Session } from './utils/session';

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { type Reading, readingSchema, riseBetweenM } from '@/features/altimeter';
+import { isRecent } from '@/features/shared';
+import { LONGEST_GAP_MS } from './trail';
+
+export const climbSchema = z.object({
+  last: readingSchema.pick({
+    ts: true,
+    altitudeM: true,
+    baroAltM: true,
+    source: true,
+    altOffsetM: true,
+    settledTs: true,
+  }),
+  /** While rising, the height below the top so far. Otherwise, the height above the bottom. */
+  pendingM: z.number(),
+  isRising: z.boolean(),
+});
+
+type Climb = z.infer<typeof climbSchema>;
+
+// A change of direction counts once it is larger than noise and weather could make it.
+const CLEAR_TURN_M = 6;
+const DOUBTFUL_TURN_M = 30;
+
+function riseSinceM(last: Climb['last'], reading: Reading): number {
+  const isOtherSensor = (last.source === 'gps') !== (reading.source === 'gps');
+  if (isOtherSensor || !isRecent(last.ts, reading.ts, LONGEST_GAP_MS + 1)) return 0;
+
+  const isSameCalibration = last.settledTs === reading.settledTs;
+  return riseBetweenM(isSameCalibration ? last : { ...last, settledTs: null }, reading);
+}
+
+export function followClimb(
+  climb: Climb | null,
+  reading: Reading,
+  isAdvancing: boolean,
+): { climb: Climb; gainedM: number } {
+  if (!climb) return { climb: { last: reading, pendingM: 0, isRising: false }, gainedM: 0 };
+
+  const turnM = isAdvancing && reading.source !== 'gps' ? CLEAR_TURN_M : DOUBTFUL_TURN_M;
+  const pendingM = climb.pendingM + riseSinceM(climb.last, reading);
+
+  const isGain = pendingM >= (climb.isRising && isAdvancing ? 0 : turnM);
+  if (isGain) return { climb: { last: reading, pendingM: 0, isRising: true }, gainedM: pendingM };
+
+  const isNewBottom = pendingM <= (climb.isRising ? -turnM : 0);
+  if (isNewBottom) return { climb: { last: reading, pendingM: 0, isRising: false }, gainedM: 0 };
+
+  return { climb: { ...climb, last: reading, pendingM }, gainedM: 0 };
+}

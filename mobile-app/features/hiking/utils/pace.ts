@@ -1,0 +1,56 @@
+import type { Finding } from '@/features/alerts';
+import { formatSpan, formatSpeed, type Units } from '@/features/shared';
+import { type Activity, ACTIVITY_NAMES, averageSpeedMs, type Session } from './session';
+import { LONG_STOP_MS, PACE_WINDOW_MS, recentSpeedMs, stoppedForMs, type Trail } from './trail';
+
+const SLOWDOWN_SHARE = 0.5;
+const SLOWDOWN_AFTER_MS = 2 * PACE_WINDOW_MS;
+
+const KMH = 1 / 3.6;
+
+const SPEED_BANDS: Record<Activity, { slowestMs: number; fastestMs: number }> = {
+  hiking: { slowestMs: 3 * KMH, fastestMs: 6 * KMH },
+  trekking: { slowestMs: 2.5 * KMH, fastestMs: 5 * KMH },
+  trailRunning: { slowestMs: 7 * KMH, fastestMs: 15 * KMH },
+  mountaineering: { slowestMs: 1 * KMH, fastestMs: 3 * KMH },
+};
+
+export function formatSpeedBand(activity: Activity, units: Units): string {
+  const { slowestMs, fastestMs } = SPEED_BANDS[activity];
+  return `${formatSpeed(slowestMs, units)} to ${formatSpeed(fastestMs, units)}`;
+}
+
+const isLongStop = (trail: Trail) => stoppedForMs(trail) >= LONG_STOP_MS;
+
+/** A long stop has its own alert, so it has no pace. */
+const paceMs = (trail: Trail) => (isLongStop(trail) ? null : recentSpeedMs(trail, PACE_WINDOW_MS));
+
+export function findLongStop(trail: Trail): Finding | null {
+  if (!isLongStop(trail)) return null;
+  const value = stoppedForMs(trail);
+  return { value, message: `You have been stopped or very slow for ${formatSpan(value)}.` };
+}
+
+export function findSlowdown(trail: Trail, session: Session, units: Units): Finding | null {
+  const pace = paceMs(trail);
+  const average = averageSpeedMs(session);
+  if (pace === null || average === null || session.elapsedMs < SLOWDOWN_AFTER_MS) return null;
+  if (pace >= SLOWDOWN_SHARE * average) return null;
+
+  return {
+    value: pace,
+    message: `You have slowed to ${formatSpeed(pace, units)}, under half your average.`,
+  };
+}
+
+export function findOffPace(trail: Trail, activity: Activity, units: Units): Finding | null {
+  const pace = paceMs(trail);
+  const { slowestMs, fastestMs } = SPEED_BANDS[activity];
+  if (pace === null || (pace >= slowestMs && pace <= fastestMs)) return null;
+
+  const verdict = `${pace < slowestMs ? 'slow' : 'fast'} for ${ACTIVITY_NAMES[activity].toLowerCase()}`;
+  return {
+    value: pace,
+    message: `${formatSpeed(pace, units)} is ${verdict}. The usual pace is ${formatSpeedBand(activity, units)}.`,
+  };
+}
