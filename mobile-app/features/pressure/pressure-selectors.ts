@@ -1,0 +1,31 @@
+import { selectHistory, selectReading, selectThisMinute } from '@/features/altimeter';
+import { createAppSelector, DAY_MS } from '@/features/shared';
+import { findPressureJump, LONGEST_SPAN_MS } from './utils/pressure-jump';
+import { findTrendStart, measureTrend, pressuresAt } from './utils/trend';
+import { hasOutdoorPressure } from './utils/weather-change';
+
+const selectLastHour = createAppSelector([selectHistory, selectThisMinute], (history, minute) =>
+  history
+    .slice(history.findLastIndex(({ ts }) => ts < minute - LONGEST_SPAN_MS) + 1)
+    .filter(hasOutdoorPressure),
+);
+
+/** Undefined while there is no outdoor pressure to judge by. */
+export const selectPressureJump = createAppSelector(
+  [selectLastHour, selectReading],
+  (lastHour, reading) =>
+    hasOutdoorPressure(reading) ? findPressureJump(lastHour, reading) : undefined,
+);
+
+const selectTrendStart = createAppSelector([selectHistory, selectThisMinute], findTrendStart);
+
+export const selectTrend = createAppSelector([selectTrendStart, selectReading], measureTrend);
+
+export const selectDayOfPressure = createAppSelector(
+  [selectHistory, selectThisMinute],
+  (history, minute) => {
+    const lastDay = history.filter(({ ts }) => ts >= minute - DAY_MS);
+    const latest = lastDay.at(-1);
+    return latest ? pressuresAt(lastDay, latest) : [];
+  },
+);

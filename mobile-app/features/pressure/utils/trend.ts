@@ -1,0 +1,79 @@
+import { pressureMovedHpa, type Reading } from '@/features/altimeter';
+import { formatLength, formatPressure, HOUR_MS, type Units } from '@/features/shared';
+import { hasOutdoorPressure, type PressureReading, weatherChangeHpa } from './weather-change';
+
+const TREND_HPA = 3;
+const TREND_SPAN_MS = 3 * HOUR_MS;
+const LONGEST_SPAN_MS = 12 * HOUR_MS;
+
+/** Over more height than this, the air's warmth hides the weather's share of the pressure. */
+export const COMPARABLE_WITHIN_M = 100;
+
+export type Trend =
+  | { label: 'deteriorating' | 'steady' | 'improving'; changeHpa: number }
+  | { label: 'unknown'; lacks: 'barometer' | 'fix' | 'record' | 'sameHeight' };
+
+/** The newest reading that is old enough, and whose height GPS vouched for. */
+export const findTrendStart = (history: Reading[], now: number) =>
+  history.findLast(
+    (reading): reading is PressureReading =>
+      now - reading.ts >= TREND_SPAN_MS && reading.hasGoodFix && hasOutdoorPressure(reading),
+  );
+
+export function measureTrend(start: PressureReading | undefined, now: Reading | null): Trend {
+  if (!hasOutdoorPressure(now)) return { label: 'unknown', lacks: 'barometer' };
+  if (!start || now.ts - start.ts > LONGEST_SPAN_MS) return { label: 'unknown', lacks: 'record' };
+  // Without GPS the altitude follows the pressure, and any storm would read as steady.
+  if (!now.hasGoodFix) return { label: 'unknown', lacks: 'fix' };
+  if (Math.abs(now.altitudeM - start.altitudeM) > COMPARABLE_WITHIN_M) {
+    return { label: 'unknown', lacks: 'sameHeight' };
+  }
+
+  const changeHpa = (weatherChangeHpa(start, now) * TREND_SPAN_MS) / (now.ts - start.ts);
+  if (changeHpa <= -TREND_HPA) return { label: 'deteriorating', changeHpa };
+  return { label: changeHpa >= TREND_HPA ? 'improving' : 'steady', changeHpa };
+}
+
+/** The pressures on record near one height, each as it would have read at that height. */
+export function pressuresAt(history: Reading[], here: Reading) {
+  return history
+    .filter(hasOutdoorPressure)
+    .filter(({ altitudeM }) => Math.abs(altitudeM - here.altitudeM) <= COMPARABLE_WITHIN_M)
+    .map(({ ts, pressureHpa, altitudeM, hasGoodFix }) => {
+      const areHeightsKnown = hasGoodFix && here.hasGoodFix;
+      return {
+        ts,
+        pressureHpa: areHeightsKnown
+          ? pressureMovedHpa(pressureHpa, altitudeM, here.altitudeM)
+          : pressureHpa,
+      };
+    });
+}
+
+export const TREND_NAMES = {
+  deteriorating: 'Deteriorating',
+  steady: 'Steady',
+  improving: 'Improving',
+  unknown: 'Not known',
+};
+
+const OUTLOOKS = {
+  deteriorating: 'Wind, cloud and rain or snow are more likely.',
+  steady: 'That points to no big change, though a local storm can come without one.',
+  improving: 'Clearer weather is more likely, and it may be windy at first.',
+};
+
+export function describeTrend(trend: Trend, units: Units): string {
+  if (trend.label === 'unknown') {
+    const reasons = {
+      barometer: 'The barometer is giving no outdoor pressure.',
+      record:
+        'It takes a reading with a good GPS fix from 3 to 12 h ago. Open Hypso outdoors now and then.',
+      fix: 'It takes a good GPS fix to tell the weather from a change of height.',
+      sameHeight: `Your height has changed by over ${formatLength(COMPARABLE_WITHIN_M, units)}, which hides the weather’s share.`,
+    };
+    return reasons[trend.lacks];
+  }
+  const change = `${trend.changeHpa < 0 ? 'down' : 'up'} ${formatPressure(Math.abs(trend.changeHpa), units)}`;
+  return `Pressure is ${change} in 3 h. ${OUTLOOKS[trend.label]}`;
+}

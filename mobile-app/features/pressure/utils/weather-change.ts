@@ -1,0 +1,11 @@
+import { pressureMovedHpa, type Reading } from '@/features/altimeter';
+
+export type PressureReading = Reading & { pressureHpa: number };
+
+/** A cabin's pressure says nothing of the weather. */
+export const hasOutdoorPressure = (reading: Reading | null): reading is PressureReading =>
+  reading !== null && reading.pressureHpa !== null && !reading.isInCabin;
+
+/** The change of pressure that the change of height does not explain. */
+export const weatherChangeHpa = (from: PressureReading, to: PressureReading) =>
+  to.pressureHpa - pressureMovedHpa(from.pressureHpa, from.altitudeM, to.altitudeM);
