@@ -1,0 +1,2 @@
+export { contactsSlice } from './contacts-slice';
+export { restoreContacts } from './services/contact-service';
