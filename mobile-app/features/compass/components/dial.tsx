@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Circle, Line, Text } from 'react-native-svg';
+import { FIGURE_FONT } from '@/constants/typography';
+import { usePalette } from '@/features/shared/hooks/use-palette';
+import { POINTS } from '../utils/heading';
+
+const SIZE = 288;
+const TICKS_DEG = Array.from({ length: 72 }, (_, index) => index * 5);
+
+interface DialProps {
+  angleDeg: SharedValue<number>;
+}
+
+export const Dial = memo(function Dial({ angleDeg }: DialProps) {
+  const { surface, border, text, mutedText, danger, primary } = usePalette();
+  const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${angleDeg.get()}deg` }] }));
+
+  return (
+    <View aria-hidden style={styles.dial}>
+      <Icon source="triangle-down" size={20} color={primary} />
+      <Animated.View style={turned}>
+        <Svg width={SIZE} height={SIZE} viewBox="-100 -100 200 200">
+          <Circle r={99} fill={surface} stroke={border} />
+          {TICKS_DEG.map((degrees) => (
+            <Line
+              key={degrees}
+              y1={-95}
+              y2={degrees % 45 === 0 ? -83 : -89}
+              stroke={mutedText}
+              transform={`rotate(${degrees})`}
+            />
+          ))}
+          {POINTS.map((point, index) => (
+            <Text
+              key={point}
+              dy={-64}
+              textAnchor="middle"
+              fontFamily={FIGURE_FONT}
+              fontSize={point.length === 1 ? 20 : 11}
+              fill={point === 'N' ? danger : text}
+              transform={`rotate(${index * 45})`}
+            >
+              {point}
+            </Text>
+          ))}
+          <Circle r={3} fill={primary} />
+        </Svg>
+      </Animated.View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  dial: { alignItems: 'center', overflow: 'hidden' },
+});
