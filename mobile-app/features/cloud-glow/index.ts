@@ -1,0 +1,1 @@
+export { glowSlice, savedGlow } from './glow-slice';

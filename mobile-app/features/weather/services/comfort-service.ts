@@ -1,0 +1,23 @@
+import { nanoid } from '@reduxjs/toolkit';
+import type { AppThunk } from '@/app/store-types';
+import { load, saveThen, selectNow } from '@/features/shared';
+import {
+  allComfortEntries,
+  deleteComfortEntry,
+  insertComfortEntry,
+} from '../repositories/comfort-repository';
+import { comfortEntriesLoaded } from '../weather-slice';
+
+export const restoreComfortLog = (): AppThunk<Promise<void>> => async (dispatch) => {
+  dispatch(comfortEntriesLoaded(await dispatch(load(allComfortEntries))));
+};
+
+export const logComfort =
+  (feelsC: number, rating: number): AppThunk<Promise<boolean>> =>
+  (dispatch, getState) => {
+    const entry = { id: nanoid(), ts: selectNow(getState()), feelsC, rating };
+    return dispatch(saveThen(insertComfortEntry(entry), restoreComfortLog()));
+  };
+
+export const removeComfortEntry = (id: string) =>
+  saveThen(deleteComfortEntry(id), restoreComfortLog());

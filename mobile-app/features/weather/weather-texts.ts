@@ -1,0 +1,71 @@
+import type { RootState } from '@/app/store-types';
+import { selectFix } from '@/features/position';
+import { selectUnits } from '@/features/settings';
+import {
+  DASH,
+  formatAge,
+  formatNumber,
+  formatSpeed,
+  formatTemperature,
+  selectNow,
+  type TileText,
+  type Units,
+} from '@/features/shared';
+import { describePlace, isStale } from './utils/snapshot';
+import { uvCategory } from './utils/uv';
+import { selectPersonalFeelsC, selectSnapshot } from './weather-slice';
+
+export const selectPlaceText = (state: RootState) =>
+  describePlace(selectSnapshot(state), selectFix(state), selectUnits(state));
+
+const weatherTile =
+  (
+    label: string,
+    select: (state: RootState) => number | null | undefined,
+    format: (value: number, units: Units) => string,
+  ) =>
+  (state: RootState): TileText => {
+    const snapshot = selectSnapshot(state);
+    if (!snapshot) return { label, value: DASH, caption: 'No data yet' };
+
+    const value = select(state) ?? null;
+    if (value === null) return { label, value: DASH, caption: 'Not in the forecast' };
+
+    const now = selectNow(state);
+    return {
+      label,
+      value: format(value, selectUnits(state)),
+      caption: `From ${formatAge(snapshot.fetchedAt, now)}`,
+      isStale: isStale(snapshot, now),
+    };
+  };
+
+export const selectFeelsLikeTile = weatherTile(
+  'Feels like',
+  (state) => selectSnapshot(state)?.feelsC,
+  formatTemperature,
+);
+
+export const selectPersonalFeelsTile = weatherTile(
+  'Feels like, for you',
+  selectPersonalFeelsC,
+  formatTemperature,
+);
+
+export const selectWindTile = weatherTile(
+  'Wind',
+  (state) => selectSnapshot(state)?.windMs,
+  formatSpeed,
+);
+
+export const selectHumidityTile = weatherTile(
+  'Humidity',
+  (state) => selectSnapshot(state)?.humidity,
+  (humidity) => `${formatNumber(humidity)}%`,
+);
+
+export const selectUvTile = weatherTile(
+  'UV index',
+  (state) => selectSnapshot(state)?.uvi,
+  (uvi) => `${formatNumber(uvi)} ${uvCategory(uvi)}`,
+);
