@@ -1,0 +1,23 @@
+import { PressureChart, TrendOutlook } from '@/features/pressure/components/trend-view';
+import { ProOnly } from '@/features/pro/components/pro-only';
+import { DataCredits } from '@/features/shared/components/data-credits';
+import { Screen } from '@/features/shared/components/screen';
+import { WeatherTiles } from '@/features/weather/components/weather-tiles';
+import { WeatherTips } from '@/features/weather/components/weather-tips';
+
+export const WeatherScreen = () => (
+  <Screen title="Weather">
+    <WeatherTiles />
+    <WeatherTips />
+    <DataCredits />
+  </Screen>
+);
+
+export const WeatherTrendScreen = () => (
+  <Screen title="Weather Trend">
+    <ProOnly>
+      <TrendOutlook />
+      <PressureChart />
+    </ProOnly>
+  </Screen>
+);

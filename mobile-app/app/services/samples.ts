@@ -1,0 +1,71 @@
+import { measureFix, measurePressure } from '@/features/altimeter';
+import { countIntoHike, selectIsRecording, watchPace } from '@/features/hiking';
+import { positionFixed, selectFix, toSeaLevelFix } from '@/features/position';
+import { watchPressureJump, watchTrend } from '@/features/pressure';
+import {
+  clamp,
+  type DeviceFix,
+  type Fix,
+  isInFuture,
+  selectIsInFront,
+  selectNow,
+  timePassed,
+} from '@/features/shared';
+import { watchRisk } from '@/features/sickness-risk';
+import { refreshWeatherIfDue } from '@/features/weather';
+import type { AppThunk } from '../store-types';
+import { storeReadingIfDue } from './storage';
+
+/** A tick of the clock is a sample with neither a pressure nor a fix. */
+interface Sample {
+  now: number;
+  pressureHpa?: number;
+  fix?: Fix;
+}
+
+/** Every sample takes this path. It resolves once whatever it led to is stored. */
+export const takeSample =
+  ({ now, pressureHpa, fix }: Sample): AppThunk<Promise<void>> =>
+  (dispatch) => {
+    dispatch(timePassed(now));
+
+    if (pressureHpa !== undefined) dispatch(measurePressure({ ts: now, pressureHpa }));
+    if (fix) {
+      dispatch(positionFixed(fix));
+      dispatch(measureFix(fix));
+      dispatch(refreshWeatherIfDue());
+    }
+
+    dispatch(countIntoHike(fix ?? null));
+
+    dispatch(watchRisk());
+    dispatch(watchPace());
+    dispatch(watchPressureJump());
+    dispatch(watchTrend());
+
+    return dispatch(storeReadingIfDue());
+  };
+
+export const takeFix =
+  (deviceFix: DeviceFix): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { clock }) => {
+    const clockNow = clock.now();
+    // Satellite time runs ahead of a phone whose clock is slow.
+    const fix = toSeaLevelFix({ ...deviceFix, ts: Math.min(deviceFix.ts, clockNow) });
+    if (!fix) return;
+
+    const last = selectFix(getState());
+    const isOutOfDate = last && fix.ts <= last.ts && !isInFuture(last.ts, clockNow);
+    if (isOutOfDate) return;
+
+    // A late batch is replayed at its own times, but an old fix never turns the app's time back.
+    await dispatch(takeSample({ now: clamp(fix.ts, selectNow(getState()), clockNow), fix }));
+  };
+
+/** A hike has one source at a time: the watch while in front, and these batches while behind. */
+export const takeBackgroundFixes =
+  (fixes: DeviceFix[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (selectIsInFront(getState()) || !selectIsRecording(getState())) return;
+    await Promise.all(fixes.map((fix) => dispatch(takeFix(fix))));
+  };

@@ -1,0 +1,113 @@
+import { deleteAlertsBefore, restoreAlerts } from '@/features/alerts';
+import {
+  deleteLooseReadingsBefore,
+  recordReading,
+  restoreCalibration,
+  restoreHistory,
+  selectHistory,
+  selectReading,
+  writeCalibration,
+} from '@/features/altimeter';
+import { savedGlow } from '@/features/cloud-glow';
+import {
+  restoreHike,
+  savedHiking,
+  selectIsRecording,
+  selectSession,
+  writeHike,
+} from '@/features/hiking';
+import { restoreLastFix, writeLastFix } from '@/features/position';
+import { savedEntitlement } from '@/features/pro';
+import { savedProfile, savedSettings } from '@/features/settings';
+import {
+  DAY_MS,
+  isRecent,
+  keepSaved,
+  MINUTE_MS,
+  save,
+  SECOND_MS,
+  selectFrontSinceTs,
+  selectLastStoredTs,
+  selectNow,
+  stateStored,
+} from '@/features/shared';
+import { restoreAlertedLevel, savedRisk, writeAlertedLevel } from '@/features/sickness-risk';
+import { restoreContacts } from '@/features/sos';
+import { restoreComfortLog, savedWeather } from '@/features/weather';
+import type { AppStore, AppThunk, RootState } from '../store-types';
+
+const SAVED_SLICES = [
+  savedEntitlement,
+  savedSettings,
+  savedProfile,
+  savedRisk,
+  savedHiking,
+  savedWeather,
+  savedGlow,
+];
+
+/** Long enough for a warm GPS to calibrate the first reading, and shorter than a glance. */
+const FIRST_READING_MS = 5 * SECOND_MS;
+const READING_INTERVAL_MS = MINUTE_MS;
+const HIKE_READING_INTERVAL_MS = 5 * SECOND_MS;
+
+const KEPT_FOR_MS = 30 * DAY_MS;
+
+function isReadingDue(state: RootState): boolean {
+  const now = selectNow(state);
+  const lastTs = selectLastStoredTs(state);
+  // A hike's totals grow even while there is no altitude.
+  if (selectIsRecording(state)) return !isRecent(lastTs, now, HIKE_READING_INTERVAL_MS);
+  if (!selectReading(state)) return false;
+  if (lastTs === null) return !isRecent(selectFrontSinceTs(state), now, FIRST_READING_MS);
+  return !isRecent(lastTs, now, READING_INTERVAL_MS);
+}
+
+/** One transaction holds the reading and all that is needed to carry on from it after a kill. */
+export const storeReading = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const state = getState();
+  const statements = [
+    ...writeHike(state),
+    writeCalibration(state),
+    writeLastFix(state),
+    writeAlertedLevel(state),
+  ];
+
+  const reading = selectReading(state);
+  const session = selectIsRecording(state) ? selectSession(state) : null;
+  if (reading) statements.push(dispatch(recordReading(reading, session?.id ?? null)));
+
+  dispatch(stateStored());
+  await dispatch(save(...statements));
+};
+
+export const storeReadingIfDue = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  if (isReadingDue(getState())) await dispatch(storeReading());
+};
+
+export const restoreEverything =
+  (subscribe: AppStore['subscribe']): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    await Promise.all([
+      ...SAVED_SLICES.map((slice) => dispatch(keepSaved(slice, subscribe))),
+      dispatch(restoreCalibration()),
+      dispatch(restoreHistory()),
+      dispatch(restoreLastFix()),
+      dispatch(restoreAlerts()),
+      dispatch(restoreAlertedLevel()),
+      dispatch(restoreHike()),
+      dispatch(restoreContacts()),
+      dispatch(restoreComfortLog()),
+    ]);
+  };
+
+/**
+ * Counts back from the newest reading rather than from now. A clock that is wrongly far ahead then
+ * deletes nothing, and after months away the last known altitude is still there.
+ */
+export const deleteOldRecords = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const newest = selectHistory(getState()).at(-1);
+  if (!newest) return;
+  const beforeTs = newest.ts - KEPT_FOR_MS;
+  await dispatch(save(deleteLooseReadingsBefore(beforeTs), deleteAlertsBefore(beforeTs)));
+};

@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { createElement } from 'react';
+import { HypsoApp } from '@/app/hypso-app';
+import { startApp } from '@/app/start-app';
+import { expoGoAdapters } from '@/features/shared/adapters';
+import { createBackend } from '@/features/shared/adapters/backend';
+import { backgroundGps } from '@/features/shared/adapters/background-gps';
+import { billing } from '@/features/shared/adapters/billing';
+import { buildSettings } from '@/features/shared/adapters/build-settings';
+import { notifier } from '@/features/shared/adapters/notifier';
+import { photoLibrary } from '@/features/shared/adapters/photo-library';
+
+void SplashScreen.preventAutoHideAsync();
+
+const { store } = startApp({
+  ...expoGoAdapters,
+  backgroundGps,
+  billing,
+  notifier,
+  photoLibrary,
+  backend: createBackend(buildSettings.backendUrl),
+  communityUrl: buildSettings.communityUrl,
+});
+
+registerRootComponent(() => createElement(HypsoApp, { store, onShown: SplashScreen.hide }));
