@@ -1,0 +1,76 @@
+import type { Adapters } from '@/features/shared';
+import { expoGoAdapters } from '@/features/shared/adapters';
+import { createBackend } from '@/features/shared/adapters/backend';
+import { showToast } from '@/features/shared/components/toast';
+import Constants from 'expo-constants';
+import { captureRef } from 'react-native-view-shot';
+import { switchableSensors } from './simulator/sensors';
+import { getWorld, IS_BROWSER } from './simulator/world';
+import { createFakeBilling } from './stand-ins/billing';
+
+const DEV_BACKEND_PORT = 8787;
+
+const done = () => Promise.resolve();
+const announce = (message: string) => done().then(() => showToast(message));
+
+/** The dev backend runs on the machine that serves the app. */
+function createDevBackend() {
+  const host = IS_BROWSER ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+  const backend = createBackend(`http://${host ?? 'localhost'}:${DEV_BACKEND_PORT}`);
+  backend.interceptors.request.use((request) => {
+    if (!getWorld().isOnline) throw new Error('The simulator is offline.');
+    return request;
+  });
+  return backend;
+}
+
+export const fakeBilling = createFakeBilling(
+  expoGoAdapters.keyValue,
+  switchableSensors.clock,
+  () => getWorld().isOnline && !getWorld().isStoreFailing,
+);
+
+/** What a browser lacks, though Expo Go has it. */
+const browserStandIns: Partial<Adapters> = {
+  messaging: {
+    canSendSms: () => Promise.resolve(true),
+    openSmsComposer: (phones) => announce(`Stand-in SMS composer for ${phones.join(', ')}`),
+    openShareSheet: () => announce('Stand-in share sheet'),
+  },
+  system: {
+    ...expoGoAdapters.system,
+    setScreenKeptOn: done,
+    openAppSettings: () => announce('Change permissions in the simulator panel.'),
+    openLocationSettings: () => announce('Switch location on in the simulator panel.'),
+  },
+};
+
+export const devAdapters: Adapters = {
+  ...expoGoAdapters,
+  ...switchableSensors,
+  backend: createDevBackend(),
+  billing: fakeBilling,
+  backgroundGps: { listen: () => undefined, start: done, stop: done },
+  notifier: {
+    requestPermission: () => Promise.resolve(getWorld().areNotificationsAllowed),
+    notify: ({ title }) =>
+      getWorld().areNotificationsAllowed ? announce(`Stand-in notification: ${title}`) : done(),
+  },
+  photoLibrary: {
+    async savePictureOf(view) {
+      if (!getWorld().arePhotosAllowed) return 'refused';
+      const uri = await captureRef(
+        { current: view },
+        { result: IS_BROWSER ? 'data-uri' : 'tmpfile' },
+      );
+      if (IS_BROWSER)
+        Object.assign(document.createElement('a'), { href: uri, download: 'check-in.png' }).click();
+      else console.info(`The stand-in photo library left the picture at ${uri}`);
+      return 'saved';
+    },
+  },
+  // The real log would cover the screen with an error box whenever the simulator is offline.
+  log: { error: (message, cause) => console.info(message, cause) },
+  communityUrl: 'https://example.com/hypso-community',
+  ...(IS_BROWSER && browserStandIns),
+};

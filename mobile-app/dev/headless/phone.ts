@@ -1,0 +1,129 @@
+import type {
+  Adapters,
+  BarometerAccess,
+  DeviceFix,
+  LocationAccess,
+  SqlDriver,
+} from '@/features/shared';
+import { create as createAxios } from 'axios';
+import { createFakeBilling } from '../stand-ins/billing';
+import { openSqlDriver } from './sql-driver';
+
+/** Whoever the running app has listening. A sensor that is off has no one. */
+interface Listeners {
+  tick?: () => void;
+  pressure?: (pressureHpa: number) => void;
+  fix?: (fix: DeviceFix) => void;
+  backgroundFixes?: (fixes: DeviceFix[]) => Promise<void>;
+  frontChange?: (isInFront: boolean) => void;
+  reconnect?: () => void;
+}
+
+/** A phone with no screen, for the replay, the benchmark and the tests. Time moves when told to. */
+export interface Phone {
+  now: number;
+  isInFront: boolean;
+  isOnline: boolean;
+  isBackgroundGpsOn: boolean;
+  isScreenKeptOn: boolean;
+  locationAccess: LocationAccess;
+  barometerAccess: BarometerAccess;
+  sql: SqlDriver;
+  values: Map<string, string>;
+  listeners: Listeners;
+}
+
+export const createPhone = (settings: Partial<Phone> & Pick<Phone, 'now'>): Phone => ({
+  isInFront: true,
+  isOnline: false,
+  isBackgroundGpsOn: false,
+  isScreenKeptOn: false,
+  locationAccess: 'granted',
+  barometerAccess: 'granted',
+  sql: settings.sql ?? openSqlDriver(':memory:'),
+  values: new Map(),
+  listeners: {},
+  ...settings,
+});
+
+const done = () => Promise.resolve();
+const silent = () => () => undefined;
+const missingSensor = { isAvailable: () => Promise.resolve(false), watch: silent };
+
+/** Adapters for one run of the app. The run before hears nothing more, as if it had been killed. */
+export function connect(phone: Phone): Adapters {
+  const listeners: Listeners = {};
+  phone.listeners = listeners;
+  const change = (settings: Partial<Phone>) =>
+    done().then(() => void Object.assign(phone, settings));
+
+  const keyValue = {
+    getItem: (key: string) => Promise.resolve(phone.values.get(key) ?? null),
+    setItem: (key: string, value: string) => done().then(() => void phone.values.set(key, value)),
+  };
+  const clock = {
+    now: () => phone.now,
+    startTicking: (listener: () => void) => (listeners.tick = listener),
+    stopTicking: () => delete listeners.tick,
+  };
+
+  return {
+    gps: {
+      getAccess: () => Promise.resolve(phone.locationAccess),
+      requestAccess: done,
+      start: (listener) => (listeners.fix = listener),
+      stop: () => delete listeners.fix,
+    },
+    backgroundGps: {
+      listen: (listener) => (listeners.backgroundFixes = listener),
+      start: () => change({ isBackgroundGpsOn: true }),
+      stop: () => change({ isBackgroundGpsOn: false }),
+    },
+    barometer: {
+      getAccess: () => Promise.resolve(phone.barometerAccess),
+      requestAccess: done,
+      start: (listener) => (listeners.pressure = listener),
+      stop: () => delete listeners.pressure,
+    },
+    accelerometer: missingSensor,
+    magnetometer: missingSensor,
+    heading: { watch: silent },
+    sql: phone.sql,
+    keyValue,
+    backend: createAxios({ adapter: () => Promise.reject(new Error('There is no network.')) }),
+    billing: createFakeBilling(keyValue, clock, () => phone.isOnline),
+    clock,
+    lifecycle: {
+      isInFront: () => phone.isInFront,
+      onChange: (listener) => (listeners.frontChange = listener),
+    },
+    network: { onReconnect: (listener) => (listeners.reconnect = listener) },
+    notifier: { requestPermission: () => Promise.resolve(false), notify: done },
+    photoLibrary: { savePictureOf: () => Promise.resolve('refused') },
+    messaging: {
+      canSendSms: () => Promise.resolve(false),
+      openSmsComposer: done,
+      openShareSheet: done,
+    },
+    system: {
+      getBatteryPct: () => Promise.resolve(null),
+      setScreenKeptOn: (isScreenKeptOn) => change({ isScreenKeptOn }),
+      copyText: done,
+      vibrate: done,
+      openWebPage: done,
+      openAppSettings: done,
+      openLocationSettings: done,
+    },
+    log: { error: () => undefined },
+    communityUrl: null,
+  };
+}
+
+/** Hands the app one second's worth of whatever it is listening to. */
+export function sense(phone: Phone, pressureHpa: number | undefined, fix: DeviceFix | undefined) {
+  const { listeners } = phone;
+  listeners.tick?.();
+  if (pressureHpa !== undefined) listeners.pressure?.(pressureHpa);
+  if (fix) listeners.fix?.(fix);
+  if (fix && phone.isBackgroundGpsOn) void listeners.backgroundFixes?.([fix]);
+}

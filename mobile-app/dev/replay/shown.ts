@@ -1,0 +1,29 @@
+import type { RootState } from '@/app/store-types';
+import { selectAltitude, selectOxygen, selectPressure } from '@/features/altimeter';
+import { selectSession } from '@/features/hiking';
+import { formatDms, selectFix, selectSunToday } from '@/features/position';
+import { selectAssessment } from '@/features/sickness-risk';
+
+const inSeconds = (ts: number | undefined) => (ts === undefined ? null : Math.round(ts / 1000));
+
+/** What the screens would show, from the selectors that they use. */
+export function selectShown(state: RootState) {
+  const altitude = selectAltitude(state);
+  const risk = selectAssessment(state);
+  const fix = selectFix(state);
+  const sun = selectSunToday(state);
+  const session = selectSession(state);
+  return {
+    altitudeM: altitude?.altitudeM ?? null,
+    errorM: altitude?.errorM ?? null,
+    source: altitude?.source ?? null,
+    pressureHpa: selectPressure(state)?.pressureHpa ?? null,
+    oxygenPct: selectOxygen(state)?.pct ?? null,
+    risk: risk?.level ?? null,
+    ascentM: risk?.ascentM ?? null,
+    dms: fix && formatDms(fix),
+    sunrise: inSeconds(sun?.sunrises[0]),
+    sunset: inSeconds(sun?.sunsets[0]),
+    hike: session && { distanceM: session.distanceM, gainM: session.gainM },
+  };
+}

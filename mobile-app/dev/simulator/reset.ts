@@ -1,0 +1,14 @@
+import { expoGoAdapters } from '@/features/shared/adapters';
+import { reloadAppAsync } from 'expo';
+
+export async function resetToFreshInstall() {
+  const { sql, keyValue } = expoGoAdapters;
+  const tables = (await sql.all("SELECT name FROM sqlite_schema WHERE type = 'table'", [])) as {
+    name: string;
+  }[];
+  const drops = tables.map(({ name }) => `DROP TABLE ${name};`).join('');
+
+  await sql.exec(`PRAGMA foreign_keys = OFF; ${drops} PRAGMA user_version = 0`);
+  await keyValue.clear();
+  await reloadAppAsync();
+}
