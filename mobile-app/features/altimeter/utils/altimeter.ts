@@ -13,7 +13,6 @@ export interface Altimeter {
   gpsTrack: GpsTrack | null;
   /** What a known altitude added to GPS, when there was no barometer to calibrate. */
   gpsCorrection: { altOffsetM: number; ts: number } | null;
-  goodFixTs: number | null;
   cabinSeenTs: number | null;
 }
 
@@ -22,7 +21,6 @@ export const NEW_ALTIMETER: Altimeter = {
   calibration: null,
   gpsTrack: null,
   gpsCorrection: null,
-  goodFixTs: null,
   cabinSeenTs: null,
 };
 
@@ -45,7 +43,6 @@ export function withFix(altimeter: Altimeter, fix: Fix): Altimeter {
 
   if (isGoodFix(fix) && baroAltM !== null && !isInCabinAt(next.cabinSeenTs, fix.ts)) {
     next.calibration = calibrateByFix(altimeter.calibration, fix, baroAltM);
-    next.goodFixTs = fix.ts;
   }
   return next;
 }

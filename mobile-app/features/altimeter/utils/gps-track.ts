@@ -12,12 +12,12 @@ export interface GpsTrack {
   trustS: number;
 }
 
-// Mountain ground is typically this steep, and keeps its slope this far.
-const SLOPE_SPREAD = 0.22;
-const SLOPE_MEMORY_M = 1000;
+// A mountain route is typically this steep, and keeps its overall slope this far.
+const SLOPE_SPREAD = 0.2;
+const SLOPE_MEMORY_M = 10_000;
 
-/** Bumps and turns that no slope foresees, as a share of the speed. */
-const ROUGHNESS = 0.3;
+/** Bumps and turns that the overall slope does not foresee, as a share of the speed. */
+const ROUGHNESS = 1;
 
 /** A climber on a rock face gains height at a speed that GPS reads as none. */
 const CREEP_MS = 0.1;
@@ -59,7 +59,12 @@ export function followFix(track: GpsTrack | null, fix: AltitudeFix): GpsTrack {
 export const isTrackLive = (track: GpsTrack, now: number) =>
   isRecent(track.fix.ts, now, GPS_QUIET_MS);
 
-export const trackedAltitude = ({ belief }: GpsTrack) => ({
-  altitudeM: belief.best.altitudeM,
-  errorM: marginM(belief.covariance.altitudeM.altitudeM),
-});
+export function trackedAltitude({ belief, fix }: GpsTrack) {
+  const { altitudeM } = belief.best;
+  // At speed the belief is loose, but it is no further off than the latest fix and the gap to it.
+  const boundM = Math.hypot(typicalErrorM(fix), fix.altitudeM - altitudeM);
+  return {
+    altitudeM,
+    errorM: marginM(Math.min(belief.covariance.altitudeM.altitudeM, boundM ** 2)),
+  };
+}

@@ -16,7 +16,7 @@ export const readingSchema = z.object({
   source: z.enum(ALTITUDE_SOURCES),
   altOffsetM: z.number(),
   settledTs: z.number().nullable(),
-  /** Whether a good fix came in the minute before. */
+  /** Whether a good fix checked the calibration in the minute before. */
   hasGoodFix: sqlBoolean,
   isInCabin: sqlBoolean,
 });
