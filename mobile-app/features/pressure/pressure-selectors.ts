@@ -1,7 +1,7 @@
 import { selectHistory, selectReading, selectThisMinute } from '@/features/altimeter';
 import { createAppSelector, DAY_MS } from '@/features/shared';
 import { findPressureJump, LONGEST_SPAN_MS } from './utils/pressure-jump';
-import { findTrendStart, measureTrend, pressuresAt } from './utils/trend';
+import { findTrendStart, levelledPressures, measureTrend } from './utils/trend';
 import { hasOutdoorPressure } from './utils/weather-change';
 
 const selectLastHour = createAppSelector([selectHistory, selectThisMinute], (history, minute) =>
@@ -23,9 +23,5 @@ export const selectTrend = createAppSelector([selectTrendStart, selectReading], 
 
 export const selectDayOfPressure = createAppSelector(
   [selectHistory, selectThisMinute],
-  (history, minute) => {
-    const lastDay = history.filter(({ ts }) => ts >= minute - DAY_MS);
-    const latest = lastDay.at(-1);
-    return latest ? pressuresAt(lastDay, latest) : [];
-  },
+  (history, minute) => levelledPressures(history.filter(({ ts }) => ts >= minute - DAY_MS)),
 );

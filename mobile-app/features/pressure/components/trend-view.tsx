@@ -45,7 +45,7 @@ export function PressureChart() {
         />
       )}
       <Caption>
-        Pressure is recorded while Hypso is open. Only readings within{' '}
+        Pressure is recorded while Hypso is open with a good GPS fix. Only readings within{' '}
         {formatLength(COMPARABLE_WITHIN_M, units)} of your height are shown, so that a climb does
         not look like a storm.
       </Caption>

@@ -1,8 +1,12 @@
-import { formatPressure, formatSpan, HOUR_MS, MINUTE_MS, type Units } from '@/features/shared';
-import { type PressureReading, weatherChangeHpa } from './weather-change';
+import { formatSpan, HOUR_MS, MINUTE_MS, type Units } from '@/features/shared';
+import {
+  describeChange,
+  LEVEL_WITHIN_M,
+  type PressureReading,
+  weatherChangeHpa,
+} from './weather-change';
 
 const JUMP_HPA = 2;
-const LEVEL_WITHIN_M = 20;
 const SHORTEST_SPAN_MS = 10 * MINUTE_MS;
 export const LONGEST_SPAN_MS = HOUR_MS;
 
@@ -75,7 +79,7 @@ export function describeJump(
   { changeHpa, spanMs, isHeightKnown }: PressureJump,
   units: Units,
 ): string {
-  const change = `${changeHpa < 0 ? 'fell' : 'rose'} ${formatPressure(Math.abs(changeHpa), units)}`;
+  const change = describeChange(changeHpa, units);
   const doubt = isHeightKnown ? '' : ', unless you changed height';
   return `Pressure ${change} in ${formatSpan(spanMs)}. The weather may turn fast${doubt}.`;
 }

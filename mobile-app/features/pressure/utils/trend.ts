@@ -1,8 +1,15 @@
-import { pressureMovedHpa, type Reading } from '@/features/altimeter';
+import { isFirm, pressureMovedHpa, type Reading } from '@/features/altimeter';
 import { formatLength, formatPressure, HOUR_MS, type Units } from '@/features/shared';
-import { hasOutdoorPressure, type PressureReading, weatherChangeHpa } from './weather-change';
+import {
+  describeChange,
+  hasOutdoorPressure,
+  LEVEL_WITHIN_M,
+  type PressureReading,
+  weatherChangeHpa,
+} from './weather-change';
 
 const TREND_HPA = 3;
+const NOISE_HPA = 0.5;
 const TREND_SPAN_MS = 3 * HOUR_MS;
 const LONGEST_SPAN_MS = 12 * HOUR_MS;
 
@@ -25,29 +32,28 @@ export function measureTrend(start: PressureReading | undefined, now: Reading | 
   if (!start || now.ts - start.ts > LONGEST_SPAN_MS) return { label: 'unknown', lacks: 'record' };
   // Without GPS the altitude follows the pressure, and any storm would read as steady.
   if (!now.hasGoodFix) return { label: 'unknown', lacks: 'fix' };
-  if (Math.abs(now.altitudeM - start.altitudeM) > COMPARABLE_WITHIN_M) {
-    return { label: 'unknown', lacks: 'sameHeight' };
-  }
+
+  const heightChangeM = Math.abs(now.altitudeM - start.altitudeM);
+  if (heightChangeM > COMPARABLE_WITHIN_M) return { label: 'unknown', lacks: 'sameHeight' };
+  // First fixes that are 30 m off would pass for 3 hPa of weather.
+  const isHeightSure = heightChangeM < LEVEL_WITHIN_M || (isFirm(start) && isFirm(now));
+  if (!isHeightSure) return { label: 'unknown', lacks: 'fix' };
 
   const changeHpa = (weatherChangeHpa(start, now) * TREND_SPAN_MS) / (now.ts - start.ts);
   if (changeHpa <= -TREND_HPA) return { label: 'deteriorating', changeHpa };
   return { label: changeHpa >= TREND_HPA ? 'improving' : 'steady', changeHpa };
 }
 
-/** The pressures on record near one height, each as it would have read at that height. */
-export function pressuresAt(history: Reading[], here: Reading) {
-  return history
-    .filter(hasOutdoorPressure)
-    .filter(({ altitudeM }) => Math.abs(altitudeM - here.altitudeM) <= COMPARABLE_WITHIN_M)
-    .map(({ ts, pressureHpa, altitudeM, hasGoodFix }) => {
-      const areHeightsKnown = hasGoodFix && here.hasGoodFix;
-      return {
-        ts,
-        pressureHpa: areHeightsKnown
-          ? pressureMovedHpa(pressureHpa, altitudeM, here.altitudeM)
-          : pressureHpa,
-      };
-    });
+/** The pressures recorded near the latest height, each as it would have read at that height. */
+export function levelledPressures(history: Reading[]) {
+  const readings = history.filter(hasOutdoorPressure).filter(({ hasGoodFix }) => hasGoodFix);
+  const hereM = readings.at(-1)?.altitudeM ?? 0;
+  return readings
+    .filter(({ altitudeM }) => Math.abs(altitudeM - hereM) <= COMPARABLE_WITHIN_M)
+    .map(({ ts, pressureHpa, altitudeM }) => ({
+      ts,
+      pressureHpa: pressureMovedHpa(pressureHpa, altitudeM, hereM),
+    }));
 }
 
 export const TREND_NAMES = {
@@ -69,11 +75,12 @@ export function describeTrend(trend: Trend, units: Units): string {
       barometer: 'The barometer is giving no outdoor pressure.',
       record:
         'It takes a reading with a good GPS fix from 3 to 12 h ago. Open Hypso outdoors now and then.',
-      fix: 'It takes a good GPS fix to tell the weather from a change of height.',
+      fix: 'It takes a few minutes of good GPS to tell the weather from a change of height.',
       sameHeight: `Your height has changed by over ${formatLength(COMPARABLE_WITHIN_M, units)}, which hides the weather’s share.`,
     };
     return reasons[trend.lacks];
   }
-  const change = `${trend.changeHpa < 0 ? 'down' : 'up'} ${formatPressure(Math.abs(trend.changeHpa), units)}`;
-  return `Pressure is ${change} in 3 h. ${OUTLOOKS[trend.label]}`;
+  const change =
+    Math.abs(trend.changeHpa) < NOISE_HPA ? 'hardly moved' : describeChange(trend.changeHpa, units);
+  return `Pressure ${change} in 3 h. ${OUTLOOKS[trend.label]}`;
 }

@@ -1,4 +1,8 @@
 import { pressureMovedHpa, type Reading } from '@/features/altimeter';
+import { formatPressure, type Units } from '@/features/shared';
+
+/** Two altitudes closer than this count as one height. */
+export const LEVEL_WITHIN_M = 20;
 
 export type PressureReading = Reading & { pressureHpa: number };
 
@@ -9,3 +13,6 @@ export const hasOutdoorPressure = (reading: Reading | null): reading is Pressure
 /** The change of pressure that the change of height does not explain. */
 export const weatherChangeHpa = (from: PressureReading, to: PressureReading) =>
   to.pressureHpa - pressureMovedHpa(from.pressureHpa, from.altitudeM, to.altitudeM);
+
+export const describeChange = (changeHpa: number, units: Units) =>
+  `${changeHpa < 0 ? 'fell' : 'rose'} ${formatPressure(Math.abs(changeHpa), units)}`;
