@@ -1,9 +1,10 @@
-import { FlatList } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { FlatList, StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/layout';
 import { selectUnits } from '@/features/settings';
 import { formatDateTime, formatDistance, formatLength, formatSpan } from '@/features/shared';
 import { Footnote } from '@/features/shared/components/footnote';
 import { ListRow } from '@/features/shared/components/list-group';
+import { Panel } from '@/features/shared/components/panel';
 import { useLoaded } from '@/features/shared/hooks/use-loaded';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
 import { loadPastHikes } from '../services/past-hikes-service';
@@ -21,14 +22,20 @@ export function PastHikeList({ onOpen }: PastHikeListProps) {
   return (
     <FlatList
       data={sessions}
-      ItemSeparatorComponent={Divider}
+      contentContainerStyle={styles.list}
       renderItem={({ item: { id, startTs, distanceM, gainM, elapsedMs } }) => (
-        <ListRow
-          title={formatDateTime(startTs)}
-          description={`${formatDistance(distanceM, units)} · ${formatLength(gainM, units)} up · ${formatSpan(elapsedMs)}`}
-          onPress={() => onOpen(id)}
-        />
+        <Panel padding="none">
+          <ListRow
+            title={formatDateTime(startTs)}
+            description={`${formatDistance(distanceM, units)} · ${formatLength(gainM, units)} up · ${formatSpan(elapsedMs)}`}
+            onPress={() => onOpen(id)}
+          />
+        </Panel>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.s },
+});

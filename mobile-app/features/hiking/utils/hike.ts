@@ -34,7 +34,7 @@ export function advanceHike(
   const progress = { ...hike.progress, countedToTs: now };
   session.elapsedMs += Math.max(0, now - hike.progress.countedToTs);
 
-  if (fix && isUsable(fix)) {
+  if (fix && isUsable(fix, now)) {
     const { trail, addedM } = extendTrail(progress.trail, fix);
     progress.trail = trail;
     session.distanceM += addedM;

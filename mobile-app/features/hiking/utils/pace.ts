@@ -1,7 +1,14 @@
 import type { Finding } from '@/features/alerts';
 import { formatSpan, formatSpeed, type Units } from '@/features/shared';
 import { type Activity, ACTIVITY_NAMES, averageSpeedMs, type Session } from './session';
-import { LONG_STOP_MS, PACE_WINDOW_MS, recentSpeedMs, stoppedForMs, type Trail } from './trail';
+import {
+  LONG_STOP_MS,
+  PACE_WINDOW_MS,
+  recentSpeedMs,
+  speedsByMinuteMs,
+  stoppedForMs,
+  type Trail,
+} from './trail';
 
 const SLOWDOWN_SHARE = 0.5;
 const SLOWDOWN_AFTER_MS = 2 * PACE_WINDOW_MS;
@@ -43,12 +50,17 @@ export function findSlowdown(trail: Trail, session: Session, units: Units): Find
   };
 }
 
+/** Each of the last five minutes must be outside the band, so that a breather is no alert. */
 export function findOffPace(trail: Trail, activity: Activity, units: Units): Finding | null {
   const pace = paceMs(trail);
   const { slowestMs, fastestMs } = SPEED_BANDS[activity];
-  if (pace === null || (pace >= slowestMs && pace <= fastestMs)) return null;
+  if (pace === null) return null;
 
-  const verdict = `${pace < slowestMs ? 'slow' : 'fast'} for ${ACTIVITY_NAMES[activity].toLowerCase()}`;
+  const speedsMs = speedsByMinuteMs(trail);
+  const isSlow = speedsMs.every((speedMs) => speedMs < slowestMs);
+  if (!isSlow && !speedsMs.every((speedMs) => speedMs > fastestMs)) return null;
+
+  const verdict = `${isSlow ? 'slow' : 'fast'} for ${ACTIVITY_NAMES[activity].toLowerCase()}`;
   return {
     value: pace,
     message: `${formatSpeed(pace, units)} is ${verdict}. The usual pace is ${formatSpeedBand(activity, units)}.`,

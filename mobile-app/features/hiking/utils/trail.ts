@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { distanceBetweenM } from '@/features/position';
+import { distanceBetweenM, GPS_QUIET_MS } from '@/features/position';
 import { type Fix, isRecent, MINUTE_MS, SECOND_MS } from '@/features/shared';
 
 const point = z.object({ ts: z.number(), lat: z.number(), lon: z.number() });
@@ -34,9 +34,9 @@ const CONFIRMING_SPEED_MS = 0.5;
 const CONFIRMED_STRIDE = { leastM: 8, timesAccuracy: 1.5 };
 const UNCONFIRMED_STRIDE = { leastM: 15, timesAccuracy: 3 };
 
-export function isUsable(fix: Fix): boolean {
-  return (fix.accuracyM ?? 0) <= USELESS_ACCURACY_M;
-}
+/** A watch may open with a fix that the phone took long ago, somewhere else. */
+export const isUsable = ({ accuracyM, ts }: Fix, now: number) =>
+  (accuracyM ?? 0) <= USELESS_ACCURACY_M && isRecent(ts, now, GPS_QUIET_MS);
 
 function shortestStrideM({ speedMs, accuracyM }: Fix): number {
   const isConfirmed = speedMs !== null && speedMs >= CONFIRMING_SPEED_MS;
@@ -80,22 +80,26 @@ export function extendTrail(trail: Trail | null, fix: Fix): { trail: Trail; adde
   return { trail: next, addedM: lengthM };
 }
 
-/** The speed by distance covered, up to the last fix. Null until the trail is that long. */
-export function recentSpeedMs(
-  { strides, lastFix, setOffTs }: Trail,
-  windowMs: number,
-): number | null {
-  const sinceTs = lastFix.ts - windowMs;
-  if (setOffTs > sinceTs) return null;
-
-  const shareInWindow = (fromTs: number, toTs: number) =>
-    Math.max(0, toTs - Math.max(fromTs, sinceTs)) / (toTs - fromTs);
-  const coveredM = strides.reduce(
-    (sum, { fromTs, toTs, lengthM }) => sum + lengthM * shareInWindow(fromTs, toTs),
-    0,
-  );
-  return coveredM / (windowMs / SECOND_MS);
+function speedBetweenMs({ strides }: Trail, sinceTs: number, untilTs: number): number {
+  let coveredM = 0;
+  for (const { fromTs, toTs, lengthM } of strides) {
+    const overlapMs = Math.max(0, Math.min(toTs, untilTs) - Math.max(fromTs, sinceTs));
+    coveredM += (lengthM * overlapMs) / (toTs - fromTs);
+  }
+  return coveredM / ((untilTs - sinceTs) / SECOND_MS);
 }
+
+/** The speed by distance covered, up to the last fix. Null until the trail is that long. */
+export function recentSpeedMs(trail: Trail, windowMs: number): number | null {
+  const sinceTs = trail.lastFix.ts - windowMs;
+  return trail.setOffTs > sinceTs ? null : speedBetweenMs(trail, sinceTs, trail.lastFix.ts);
+}
+
+export const speedsByMinuteMs = (trail: Trail) =>
+  Array.from({ length: PACE_WINDOW_MS / MINUTE_MS }, (_, minutesAgo) => {
+    const untilTs = trail.lastFix.ts - minutesAgo * MINUTE_MS;
+    return speedBetweenMs(trail, untilTs - MINUTE_MS, untilTs);
+  });
 
 export const isAdvancing = (trail: Trail | null, now: number) =>
   isRecent(trail?.strides.at(-1)?.toTs, now, MINUTE_MS);
