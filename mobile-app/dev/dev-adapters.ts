@@ -2,6 +2,7 @@ import type { Adapters } from '@/features/shared';
 import { expoGoAdapters } from '@/features/shared/adapters';
 import { createBackend } from '@/features/shared/adapters/backend';
 import { showToast } from '@/features/shared/components/toast';
+import type { AxiosResponse } from 'axios';
 import Constants from 'expo-constants';
 import { captureRef } from 'react-native-view-shot';
 import { switchableSensors } from './simulator/sensors';
@@ -20,6 +21,12 @@ function createDevBackend() {
   backend.interceptors.request.use((request) => {
     if (!getWorld().isOnline) throw new Error('The simulator is offline.');
     return request;
+  });
+  // The backend knows nothing of the simulator's clock, so its answers would all look old.
+  backend.interceptors.response.use((response: AxiosResponse<{ fetchedAt?: string }>) => {
+    const { data } = response;
+    data.fetchedAt &&= new Date(Date.parse(data.fetchedAt) + getWorld().clockAheadMs).toISOString();
+    return response;
   });
   return backend;
 }

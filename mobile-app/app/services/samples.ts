@@ -1,6 +1,12 @@
 import { measureFix, measurePressure } from '@/features/altimeter';
 import { countIntoHike, selectIsRecording, watchPace } from '@/features/hiking';
-import { positionFixed, selectFix, toSeaLevelFix } from '@/features/position';
+import {
+  fixArrived,
+  positionFixed,
+  selectClockSkewMs,
+  selectFix,
+  toSeaLevelFix,
+} from '@/features/position';
 import { watchPressureJump, watchTrend } from '@/features/pressure';
 import {
   clamp,
@@ -46,12 +52,12 @@ export const takeSample =
     return dispatch(storeReadingIfDue());
   };
 
-export const takeFix =
+const takeFix =
   (deviceFix: DeviceFix): AppThunk<Promise<void>> =>
   async (dispatch, getState, { clock }) => {
     const clockNow = clock.now();
-    // Satellite time runs ahead of a phone whose clock is slow.
-    const fix = toSeaLevelFix({ ...deviceFix, ts: Math.min(deviceFix.ts, clockNow) });
+    const ts = Math.min(deviceFix.ts + selectClockSkewMs(getState()), clockNow);
+    const fix = toSeaLevelFix({ ...deviceFix, ts });
     if (!fix) return;
 
     const last = selectFix(getState());
@@ -60,6 +66,13 @@ export const takeFix =
 
     // A late batch is replayed at its own times, but an old fix never turns the app's time back.
     await dispatch(takeSample({ now: clamp(fix.ts, selectNow(getState()), clockNow), fix }));
+  };
+
+export const takeWatchedFix =
+  (fix: DeviceFix): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { clock }) => {
+    dispatch(fixArrived({ fixTs: fix.ts, arrivedTs: clock.now() }));
+    return dispatch(takeFix(fix));
   };
 
 /** A hike has one source at a time: the watch while in front, and these batches while behind. */

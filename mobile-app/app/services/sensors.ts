@@ -8,7 +8,7 @@ import {
 } from '@/features/position';
 import { attempt, guard, reportFault, selectIsInFront } from '@/features/shared';
 import type { AppThunk } from '../store-types';
-import { takeFix, takeSample } from './samples';
+import { takeSample, takeWatchedFix } from './samples';
 
 /** Location can be switched on or off without leaving the app, and nothing reports that. */
 const GPS_RECHECK_TICKS = 10;
@@ -22,7 +22,7 @@ const syncGps =
 
         if (selectIsLocationAllowed(getState()) && selectIsInFront(getState())) {
           gps.start(
-            (fix) => void dispatch(takeFix(fix)),
+            (fix) => void dispatch(takeWatchedFix(fix)),
             (error) => dispatch(reportFault('gps', error)),
           );
         } else {

@@ -101,10 +101,7 @@ export const restoreEverything =
     ]);
   };
 
-/**
- * Counts back from the newest reading rather than from now. A clock that is wrongly far ahead then
- * deletes nothing, and after months away the last known altitude is still there.
- */
+/** Counts back from the newest reading, so after months away the last known altitude is still there. */
 export const deleteOldRecords = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const newest = selectHistory(getState()).at(-1);
   if (!newest) return;

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '@/app/store-types';
 import { type Fix, isRecent, type LocationAccess, SECOND_MS, selectNow } from '@/features/shared';
+import { type Arrival, type ClockSkew, learnSkew } from './utils/clock-skew';
 
 /** GPS gives a fix a second. After this long without one it has gone quiet. */
 export const GPS_QUIET_MS = 30 * SECOND_MS;
@@ -9,9 +10,14 @@ interface PositionState {
   /** Null until the phone has been asked. */
   access: LocationAccess | null;
   fix: Fix | null;
+  clockSkew: ClockSkew;
 }
 
-const initialState: PositionState = { access: null, fix: null };
+const initialState: PositionState = {
+  access: null,
+  fix: null,
+  clockSkew: { skewMs: 0, last: null },
+};
 
 export const positionSlice = createSlice({
   name: 'position',
@@ -20,13 +26,18 @@ export const positionSlice = createSlice({
     locationAccessRead(state, { payload }: PayloadAction<LocationAccess>) {
       state.access = payload;
     },
+    fixArrived(state, { payload }: PayloadAction<Arrival>) {
+      state.clockSkew = learnSkew(state.clockSkew, payload);
+    },
     positionFixed(state, { payload }: PayloadAction<Fix>) {
       state.fix = payload;
     },
   },
 });
 
-export const { locationAccessRead, positionFixed } = positionSlice.actions;
+export const { locationAccessRead, fixArrived, positionFixed } = positionSlice.actions;
+
+export const selectClockSkewMs = (state: RootState) => state.position.clockSkew.skewMs;
 
 export const selectLocationAccess = (state: RootState) => state.position.access;
 
