@@ -1,0 +1,16 @@
+export function createFakeMessaging() {
+  return {
+    hasSms: true,
+    composed: [],
+    shared: [],
+    async canSendSms() {
+      return this.hasSms;
+    },
+    async openSmsComposer(phones, text) {
+      this.composed.push({ phones, text });
+    },
+    async openShareSheet(text) {
+      this.shared.push(text);
+    },
+  };
+}
