@@ -1,4 +1,4 @@
-export const STANDARD_PRESSURE_HPA = 1013.25;
+const STANDARD_PRESSURE_HPA = 1013.25;
 export const SEA_LEVEL_OXYGEN_PCT = 20.9;
 
 // The standard atmosphere: h = 44330 · (1 − (p / p0) ^ 0.1903).
@@ -13,7 +13,7 @@ export const standardPressureHpa = (altitudeM: number) =>
 
 /** What the barometer would read at `toM`, in the air that gives `pressureHpa` at `fromM`. */
 export const pressureMovedHpa = (pressureHpa: number, fromM: number, toM: number) =>
-  (pressureHpa * standardPressureHpa(toM)) / standardPressureHpa(fromM);
+  pressureHpa * (standardPressureHpa(toM) / standardPressureHpa(fromM));
 
 /** The share of oxygen that would make sea-level air as thin to breathe. */
 export const equivalentOxygenPct = (pressureHpa: number) =>

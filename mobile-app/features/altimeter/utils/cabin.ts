@@ -6,7 +6,7 @@ const CABIN_GAP_M = 1000;
 const CABIN_MEMORY_MS = 10 * MINUTE_MS;
 
 /** A fix this vague can be far from the barometer on its own account. */
-const VAGUE_FIX_M = 100;
+const VAGUE_FIX_M = 200;
 
 /** Whether a fix shows a pressurised cabin, or null if it cannot tell. */
 export function showsCabin(fix: Fix, baroAltM: number | null): boolean | null {

@@ -2,7 +2,7 @@ import { DAY_MS, isRecent, MINUTE_MS, SECOND_MS } from '@/features/shared';
 import { type Air, airAfter, uncalibratedErrorM, unknownAir } from './air-model';
 import { blur, type Guess, replace } from './belief';
 import { type AltitudeFix, marginM, typicalErrorM } from './gps-error';
-import { weighFix } from './weigh-fix';
+import { agrees, weighFix } from './weigh-fix';
 
 /** A time and a pressure altitude. */
 interface Spot {
@@ -17,7 +17,7 @@ export interface Calibration extends Spot {
   trustS: number;
   /** When it became fit to measure ascent by, or null while it is not. */
   settledTs: number | null;
-  /** When this run of checks began. A long time or climb without one ends a run. */
+  /** When this run of checks began. A break that lets the ± grow wide ends a run. */
   runStartTs: number;
   /** How far the last check moved the altitude at a stroke. A weighed fix leaves this 0. */
   jumpM: number;
@@ -30,6 +30,7 @@ const TRUST_MEMORY_S = 2 * 3600;
 
 const SETTLED_TRUST_S = 3 * 60;
 const SETTLED_ERROR_M = 25;
+const RUN_BREAK_S = 10 * 60;
 
 // A receiver's first fixes can be 100 m off, so a calibration with little trust forgets fast.
 const UNTRUSTED_VARIANCE_PER_SECOND = 20;
@@ -61,8 +62,17 @@ export function calibrationAt(
   if (errorM >= uncalibratedErrorM(baroAltM)) return null;
 
   const trustS = calibration.trustS * Math.exp(-seconds / TRUST_MEMORY_S);
-  const carried = { ...calibration, ts, baroAltM, air, trustS, jumpM: 0 };
-  return errorM <= SETTLED_ERROR_M ? carried : { ...carried, settledTs: null, runStartTs: ts };
+  const isSharp = errorM <= SETTLED_ERROR_M;
+  return {
+    ts,
+    baroAltM,
+    air,
+    setBy: calibration.setBy,
+    trustS,
+    settledTs: isSharp ? calibration.settledTs : null,
+    runStartTs: isSharp || seconds < RUN_BREAK_S ? calibration.runStartTs : ts,
+    jumpM: 0,
+  };
 }
 
 /** The pressure altitude to expect at a true altitude. */
@@ -87,6 +97,11 @@ const outweighsGps = ({ setBy, ts, baroAltM }: Calibration, spot: Spot) =>
   isRecent(ts, spot.ts, KNOWN_ALTITUDE.outweighsGpsMs) &&
   Math.abs(spot.baroAltM - baroAltM) < KNOWN_ALTITUDE.outweighsGpsM;
 
+function loosened({ air, trustS }: Calibration, gapS: number): Air {
+  const variancePerSecond = UNTRUSTED_VARIANCE_PER_SECOND * Math.exp(-trustS / FIRMING_S);
+  return blur(air, 'offsetM', variancePerSecond * Math.min(gapS, FIRMING_S));
+}
+
 export function calibrateByFix(
   last: Calibration | null,
   fix: AltitudeFix,
@@ -100,13 +115,13 @@ export function calibrateByFix(
   const gapS = (fix.ts - last.ts) / SECOND_MS;
   if (gapS <= 0 || outweighsGps(last, spot)) return last;
 
-  const looseness = UNTRUSTED_VARIANCE_PER_SECOND * Math.exp(-expected.trustS / FIRMING_S);
-  const loosened = blur(expected.air, 'offsetM', looseness * Math.min(gapS, FIRMING_S));
+  // GPS that disagrees must win by using up the trust, in one jump that is not taken for a climb.
+  const belief = agrees(expected.air, 'offsetM', seen) ? loosened(expected, gapS) : expected.air;
   const {
     belief: air,
     trustS,
     hasGpsWon,
-  } = weighFix({ belief: loosened, name: 'offsetM', seen, gapS, trustS: expected.trustS });
+  } = weighFix({ belief, name: 'offsetM', seen, gapS, trustS: expected.trustS });
 
   const checked: Calibration = {
     ...expected,

@@ -5,7 +5,7 @@ const ROUGH_ERROR_M = 50;
 
 type Estimate = Pick<Altitude, 'altitudeM' | 'errorM'>;
 
-export const isRough = ({ errorM }: Estimate) => errorM > ROUGH_ERROR_M;
+const isRough = ({ errorM }: Estimate) => errorM > ROUGH_ERROR_M;
 
 /** The number without its unit, as "3,420" or "≈3,012". */
 export const formatAltitudeFigure = (altitude: Estimate, units: Units) =>

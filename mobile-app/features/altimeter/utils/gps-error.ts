@@ -4,7 +4,7 @@ import type { Fix } from '@/features/shared';
 const GOOD_ACCURACY_M = 15;
 
 /** Stands in for an accuracy that the phone does not give. */
-const UNRATED_ACCURACY_M = 50;
+const UNRATED_ACCURACY_M = 100;
 
 /** The part of GPS error that lasts for half an hour, so that no averaging removes it. */
 const LASTING_ERROR_M = 2;

@@ -1,5 +1,5 @@
 import { distanceBetweenM, GPS_QUIET_MS } from '@/features/position';
-import { isRecent, MINUTE_MS, SECOND_MS } from '@/features/shared';
+import { clamp, isRecent, MINUTE_MS, SECOND_MS } from '@/features/shared';
 import { type Belief, believe, blur, carry, fade } from './belief';
 import { type AltitudeFix, marginM, typicalErrorM } from './gps-error';
 import { weighFix } from './weigh-fix';
@@ -62,9 +62,11 @@ export const isTrackLive = (track: GpsTrack, now: number) =>
 export function trackedAltitude({ belief, fix }: GpsTrack) {
   const { altitudeM } = belief.best;
   // At speed the belief is loose, but it is no further off than the latest fix and the gap to it.
-  const boundM = Math.hypot(typicalErrorM(fix), fix.altitudeM - altitudeM);
+  const mostM = Math.hypot(typicalErrorM(fix), fix.altitudeM - altitudeM);
+  // Poor fixes repeat their errors, so averaging them can halve the doubt and no more.
+  const leastM = typicalErrorM(fix) / 2;
   return {
     altitudeM,
-    errorM: marginM(Math.min(belief.covariance.altitudeM.altitudeM, boundM ** 2)),
+    errorM: marginM(clamp(belief.covariance.altitudeM.altitudeM, leastM ** 2, mostM ** 2)),
   };
 }

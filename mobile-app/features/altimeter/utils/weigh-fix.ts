@@ -11,6 +11,12 @@ const DISAGREEING_SURPRISE = 3;
 /** After a gap, one fix speaks for this much time and no more. */
 const LONGEST_SAY_S = 10;
 
+export const agrees = <Name extends string>(
+  belief: Belief<Name>,
+  name: NoInfer<Name>,
+  seen: Guess,
+) => surprise(belief, name, seen) < DISAGREEING_SURPRISE;
+
 interface Weighing<Name extends string> {
   belief: Belief<Name>;
   /** The quantity that the fix measures. */
@@ -30,13 +36,12 @@ export function weighFix<Name extends string>({
   gapS,
   trustS,
 }: Weighing<Name>) {
-  const surprised = surprise(belief, name, seen);
   const sayS = Math.min(gapS, LONGEST_SAY_S);
-  const trustLeftS = trustS + (surprised < DISAGREEING_SURPRISE ? sayS : -sayS);
+  const trustLeftS = trustS + (agrees(belief, name, seen) ? sayS : -sayS);
   if (trustLeftS < 0) return { belief: replace(belief, name, seen), trustS: 0, hasGpsWon: true };
 
   const freshness = Math.min(1, gapS / ERROR_MEMORY_S);
-  const plausibility = 1 / (1 + (surprised / HALF_WEIGHT_SURPRISE) ** 4);
+  const plausibility = 1 / (1 + (surprise(belief, name, seen) / HALF_WEIGHT_SURPRISE) ** 4);
   const variance = seen.variance / (freshness * plausibility);
   return {
     belief: observe(belief, name, { ...seen, variance }),
