@@ -23,7 +23,7 @@ const light: Palette = {
   border: '#D3DDEE',
   text: '#0A1A33',
   mutedText: '#394963',
-  primary: '#0B43B5',
+  primary: '#0A41B2',
   onFill: '#FFFFFF',
   tint: '#DFEAFF',
   contour: '#A9C4F5',
