@@ -19,6 +19,7 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
+  setupFilesAfterEnv: ['./test/matchers.ts'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },

@@ -122,8 +122,8 @@ export function connect(phone: Phone): Adapters {
 /** Hands the app one second's worth of whatever it is listening to. */
 export function sense(phone: Phone, pressureHpa: number | undefined, fix: DeviceFix | undefined) {
   const { listeners } = phone;
-  listeners.tick?.();
   if (pressureHpa !== undefined) listeners.pressure?.(pressureHpa);
   if (fix) listeners.fix?.(fix);
   if (fix && phone.isBackgroundGpsOn) void listeners.backgroundFixes?.([fix]);
+  listeners.tick?.();
 }

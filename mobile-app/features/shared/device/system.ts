@@ -19,7 +19,7 @@ export interface Network {
   onReconnect(listener: () => void): void;
 }
 
-export interface Notice {
+interface Notice {
   /** A notice replaces the one of its type that is still showing. */
   type: string;
   title: string;

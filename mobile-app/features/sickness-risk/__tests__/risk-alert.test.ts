@@ -1,0 +1,81 @@
+import { runApp } from '@/test/running-app';
+import { answerYesterday } from '../services/risk-service';
+
+async function arriveAt(altitudeM, yesterdayM = null) {
+  const app = await runApp({ altitudeM });
+  await app.dispatch(answerYesterday(yesterdayM));
+  await app.pass({ seconds: 10 });
+  return app;
+}
+
+test('Low does not alert', async () => {
+  expect((await arriveAt(3400)).alerts()).toEqual([]);
+});
+
+test('Moderate alerts', async () => {
+  expect((await arriveAt(3600)).alerts()).toMatchObject([
+    { type: 'altitudeRisk', message: expect.stringMatching(/^Moderate at 3,600 m/) },
+  ]);
+});
+
+test('a level that the ± leaves in doubt does not alert', async () => {
+  const app = await arriveAt(3505);
+
+  expect([app.shown().risk, app.alerts()]).toEqual(['moderate', []]);
+});
+
+test('an assumed ascent does not alert', async () => {
+  const app = await runApp({ altitudeM: 3000 });
+
+  await app.pass({ seconds: 10 });
+
+  expect([app.shown().risk, app.alerts()]).toEqual(['high', []]);
+});
+
+test('staying at a level does not repeat the alert', async () => {
+  const app = await arriveAt(3600);
+
+  await app.pass({ minutes: 60, everyS: 30 });
+
+  expect(app.alerts()).toHaveLength(1);
+});
+
+test.each([
+  [23.9, 1],
+  [24.1, 2],
+])('the same level %d h after it was last reached makes %d alerts', async (hoursLater, count) => {
+  const app = await arriveAt(3600);
+
+  await app.relaunch({ hoursLater });
+  await app.pass({ seconds: 10 });
+
+  expect(app.alerts()).toHaveLength(count);
+});
+
+test('days of glances at one level alert once', async () => {
+  const app = await arriveAt(3600);
+
+  for (let glance = 0; glance < 6; glance++) {
+    await app.relaunch({ hoursLater: 12 });
+    await app.pass({ seconds: 10 });
+  }
+
+  expect(app.alerts()).toHaveLength(1);
+});
+
+test('a rise during the 15 minutes fires when they end', async () => {
+  const app = await arriveAt(3600, 2800);
+  await app.pass({ minutes: 14, everyS: 5, upM: 400, speedMs: 2 });
+  expect(app.alerts()).toHaveLength(1);
+
+  await app.pass({ minutes: 1 });
+
+  expect(app.alerts()[1].message).toMatch(/^High at 4,000 m/);
+});
+
+test.each([
+  [3699, 1],
+  [3701, 0],
+])('at 3,600 m, having been at %d m, there are %d alerts', async (yesterdayM, count) => {
+  expect((await arriveAt(3600, yesterdayM)).alerts()).toHaveLength(count);
+});
