@@ -3,4 +3,3 @@ export { selectSpeedTile } from './hiking-texts';
 export * from './services/hike-service';
 export * from './services/pace-service';
 export * from './services/past-hikes-service';
-export type { Session } from './utils/session';

@@ -9,7 +9,7 @@ const UPRIGHT_SINE = 0.94;
 
 export const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
-export const wrapDeg = (degrees: number) => ((degrees % 360) + 360) % 360;
+const wrapDeg = (degrees: number) => ((degrees % 360) + 360) % 360;
 
 /** From −180 to 180. */
 export const shortestTurnDeg = (fromDeg: number, toDeg: number) =>

@@ -1,5 +1,5 @@
 import { isFirm, pressureMovedHpa, type Reading } from '@/features/altimeter';
-import { formatLength, formatPressure, HOUR_MS, type Units } from '@/features/shared';
+import { formatLength, HOUR_MS, type Units } from '@/features/shared';
 import {
   describeChange,
   hasOutdoorPressure,

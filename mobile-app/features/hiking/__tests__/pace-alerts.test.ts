@@ -1,0 +1,104 @@
+import { hike, walk } from '@/test/hiking-app';
+import { chooseActivity, pauseHike } from '../services/hike-service';
+
+describe('a long stop', () => {
+  test.each([
+    [9.5, 0],
+    [10.5, 1],
+    [25.5, 2],
+  ])('of %d minutes after a walk makes %d alerts', async (minutes, count) => {
+    expect((await hike([walk(5), { minutes }])).alerts('longStop')).toHaveLength(count);
+  });
+
+  test.each([
+    [0.29, 1],
+    [0.31, 0],
+  ])('at %d m/s makes %d alerts', async (speedMs, count) => {
+    expect((await hike([walk(12, { speedMs })])).alerts('longStop')).toHaveLength(count);
+  });
+
+  test('is not raised by a reported speed of 0 while the position advances', async () => {
+    expect((await hike([walk(15, { fix: { speedMs: 0 } })])).alerts()).toEqual([]);
+  });
+
+  test('is noticed on a resting phone that sends a fix every 4 minutes', async () => {
+    expect((await hike([{ minutes: 16, everyS: 240 }])).alerts('longStop')).toHaveLength(1);
+  });
+});
+
+describe('a slowdown', () => {
+  test.each([
+    [0.5, 1],
+    [0.65, 0],
+  ])('from 1.2 to %d m/s makes %d alerts', async (speedMs, count) => {
+    expect((await hike([walk(40), walk(6, { speedMs })])).alerts('slowdown')).toHaveLength(count);
+  });
+
+  test.each([
+    [4.5, 0],
+    [5.5, 1],
+  ])('%d minutes after a walk of 5 makes %d alerts', async (minutes, count) => {
+    expect((await hike([walk(5), { minutes }])).alerts('slowdown')).toHaveLength(count);
+  });
+
+  test('fires once for a lunch break, and not again on setting off', async () => {
+    expect((await hike([walk(40), { minutes: 40 }, walk(10)])).alerts('slowdown')).toHaveLength(1);
+  });
+});
+
+test.each([4, 9, 20])('a tunnel of %d minutes raises no alert', async (minutes) => {
+  expect((await hike([walk(15), walk(minutes, { fix: null }), walk(6)])).alerts()).toEqual([]);
+});
+
+test('a paused hike raises no alert', async () => {
+  const app = await hike([walk(15)]);
+
+  await app.dispatch(pauseHike());
+  await app.pass({ minutes: 20, everyS: 10 });
+
+  expect(app.alerts()).toEqual([]);
+});
+
+describe('with Pro', () => {
+  async function paceAlerts(activity, ...stages) {
+    const app = await hike([], { isPro: true });
+    await app.dispatch(chooseActivity(activity));
+    for (const stage of stages) await app.pass(stage);
+    return app.alerts('slowdown').map(({ message }) => message);
+  }
+
+  const at = (kmh, minutes) => walk(minutes, { speedMs: kmh / 3.6 });
+
+  describe.each([
+    ['hiking', 3, 6],
+    ['trekking', 2.5, 5],
+    ['trailRunning', 7, 15],
+    ['mountaineering', 1, 3],
+  ])('%s', (activity, slowestKmh, fastestKmh) => {
+    test(`is slow below ${slowestKmh} km/h`, async () => {
+      expect(await paceAlerts(activity, at(slowestKmh - 0.1, 7))).toEqual([
+        expect.stringContaining('is slow'),
+      ]);
+    });
+
+    test(`is fast above ${fastestKmh} km/h`, async () => {
+      expect(await paceAlerts(activity, at(fastestKmh + 0.1, 7))).toEqual([
+        expect.stringContaining('is fast'),
+      ]);
+    });
+
+    test('is quiet just inside its band', async () => {
+      expect(await paceAlerts(activity, at(slowestKmh + 0.1, 7), at(fastestKmh - 0.1, 7))).toEqual(
+        [],
+      );
+    });
+  });
+
+  test('a short breather is not off pace', async () => {
+    expect(await paceAlerts('hiking', at(3.5, 6), at(0, 2), at(3.5, 6))).toEqual([]);
+  });
+});
+
+test('a free user has no speed band', async () => {
+  expect((await hike([walk(7, { speedMs: 3 })])).alerts()).toEqual([]);
+});

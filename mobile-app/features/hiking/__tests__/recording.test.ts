@@ -1,0 +1,121 @@
+import { selectFaults } from '@/features/shared';
+import { hike, walk } from '@/test/hiking-app';
+import { selectSession } from '../hiking-slice';
+import { pauseHike, stopHike } from '../services/hike-service';
+import { deleteHike, loadHikeSummary, loadPastHikes } from '../services/past-hikes-service';
+
+test.each(['refused', 'approximate', 'switchedOff'])(
+  'a hike does not start with location %s',
+  async (locationAccess) => {
+    expect((await hike([], { locationAccess })).select(selectSession)).toBeNull();
+  },
+);
+
+test('a running hike keeps the screen on and GPS ready for locking', async () => {
+  expect((await hike([])).phone).toMatchObject({ isScreenKeptOn: true, isBackgroundGpsOn: true });
+});
+
+test.each([
+  ['pausing', pauseHike],
+  ['stopping', stopHike],
+])('%s lets both go', async (_name, end) => {
+  const app = await hike([walk(1)]);
+
+  await app.dispatch(end());
+
+  expect(app.phone).toMatchObject({ isScreenKeptOn: false, isBackgroundGpsOn: false });
+});
+
+test('it records with the phone locked', async () => {
+  const app = await hike([walk(5)]);
+
+  await app.setInFront(false);
+  await app.pass(walk(5));
+
+  expect(app.shown().hike.distanceM).toBeNear(720, 20);
+});
+
+test('a late batch is stored at the times of its fixes', async () => {
+  const app = await hike([]);
+  await app.setInFront(false);
+  const times = [5, 10, 15].map((seconds) => app.phone.now + seconds * 1000);
+
+  app.phone.now += 120_000;
+  await app.phone.listeners.backgroundFixes(times.map((ts) => app.mountain.fix(ts, 0)));
+
+  expect((await app.rows('readings')).map(({ ts }) => ts)).toEqual(times);
+});
+
+test.each([0, 1, 2, 3, 4])(
+  'killed %d s after a write, it resumes and ends with the same totals',
+  async (seconds) => {
+    const uphill = walk(5, { upM: 30 });
+    const start = [uphill, { seconds, everyS: 1, speedMs: 1.2 }];
+    const unbroken = (await hike([...start, uphill])).select(selectSession);
+    const app = await hike(start);
+
+    await app.relaunch();
+    await app.pass(uphill);
+
+    const { elapsedMs, distanceM, gainM } = app.select(selectSession);
+    expect(elapsedMs).toBe(unbroken.elapsedMs);
+    expect(distanceM).toBeNear(unbroken.distanceM, 12.1);
+    expect(gainM).toBeNear(unbroken.gainM, 1);
+  },
+);
+
+test('a paused hike is still paused after a kill', async () => {
+  const app = await hike([walk(1)]);
+  await app.dispatch(pauseHike());
+
+  await app.relaunch({ hoursLater: 1 });
+  await app.pass({ seconds: 5 });
+
+  expect(app.select(selectSession)).toMatchObject({ state: 'paused', elapsedMs: 60_000 });
+});
+
+test('background GPS left over from a killed run is stopped', async () => {
+  const app = await hike([]);
+  await app.dispatch(stopHike());
+  app.phone.isBackgroundGpsOn = true;
+
+  await app.relaunch();
+
+  expect(app.phone.isBackgroundGpsOn).toBe(false);
+});
+
+test('the user is told when background GPS does not start', async () => {
+  const app = await hike([]);
+  app.adapters.backgroundGps.start = () => Promise.reject(new Error('Not allowed'));
+
+  await app.changePhone({});
+
+  expect(app.select(selectFaults)).toEqual(['backgroundGps']);
+});
+
+test('a stopped hike is among the past ones after a restart', async () => {
+  const app = await hike([walk(1)]);
+  const session = await app.dispatch(stopHike());
+
+  await app.relaunch();
+
+  expect(await app.dispatch(loadPastHikes())).toEqual([session]);
+});
+
+test('deleting a hike deletes its readings', async () => {
+  const app = await hike([walk(1)]);
+  const { id } = await app.dispatch(stopHike());
+
+  await app.dispatch(deleteHike(id));
+
+  expect(await app.rows('readings')).toEqual([]);
+});
+
+test('a ten-hour hike is charted at a point every three minutes', async () => {
+  const app = await hike([walk(600, { everyS: 60 })]);
+  const { id } = await app.dispatch(stopHike());
+
+  const { altitudes } = await app.dispatch(loadHikeSummary(id));
+
+  expect(altitudes.length).toBeNear(200, 1);
+});
