@@ -1,0 +1,47 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { getGlowForecast } from '@/features/cloud-glow/repositories/glow-api';
+import { createBackend } from '@/features/shared/adapters/backend';
+import { getWeather } from '@/features/weather/repositories/weather-api';
+
+// The phone's build of axios needs XMLHttpRequest, which Jest does not have.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+
+let server;
+let client;
+
+beforeAll(async () => {
+  server = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+    cwd: join(__dirname, '../../server'),
+    env: { ...process.env, HOST: '127.0.0.1', PORT: '0' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const [greeting] = await once(server.stdout, 'data');
+  client = createBackend(/http:\S+/.exec(greeting)[0]);
+  client.defaults.proxy = false;
+});
+
+afterAll(() => server.kill());
+
+test('the app reads the server’s weather', async () => {
+  const snapshot = await getWeather(client, { lat: 46.5582, lon: 7.9811 }, 3420);
+
+  expect(snapshot).toMatchObject({
+    lat: 46.56,
+    lon: 7.98,
+    placeName: 'Kleine Scheidegg',
+    feelsC: expect.any(Number),
+  });
+});
+
+test('the app reads the server’s glow forecast', async () => {
+  expect(await getGlowForecast(client, 'rigi')).toMatchObject({
+    destination: 'Rigi',
+    country: 'CH',
+  });
+});
+
+test('text with a query’s own signs stays one unknown name', async () => {
+  expect(await getGlowForecast(client, 'zzz&q=rigi#')).toBeNull();
+});
