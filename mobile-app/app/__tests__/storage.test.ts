@@ -1,0 +1,77 @@
+import { startHike, stopHike } from '@/features/hiking';
+import { hike, walk } from '@/test/hiking-app';
+import { runApp, START_TS } from '@/test/running-app';
+
+const storedSeconds = async (app) =>
+  (await app.rows('readings')).map(({ ts }) => (ts - START_TS) / 1000);
+
+test('a reading is stored soon after opening, then once a minute, and on leaving', async () => {
+  const app = await runApp();
+
+  await app.pass({ seconds: 140 });
+  await app.setInFront(false);
+
+  expect(await storedSeconds(app)).toEqual([5, 65, 125, 140]);
+});
+
+test('a hike stores a reading every 5 s', async () => {
+  expect(await storedSeconds(await hike([{ seconds: 17, everyS: 1 }]))).toEqual([1, 6, 11, 16]);
+});
+
+test('ten quiet minutes make ten transactions and no other write', async () => {
+  const app = await runApp({ altitudeM: 3600 });
+  await app.pass({ minutes: 5 });
+  const exec = jest.spyOn(app.phone.sql, 'exec');
+  const setItem = jest.spyOn(app.adapters.keyValue, 'setItem');
+
+  await app.pass({ minutes: 10 });
+
+  expect(exec.mock.calls.filter(([script]) => script === 'COMMIT')).toHaveLength(10);
+  expect(setItem).not.toHaveBeenCalled();
+});
+
+test('a reading without a fix has no position', async () => {
+  const app = await runApp({ altitudeM: 1000 });
+
+  await app.pass({ seconds: 5, fix: null });
+
+  expect(await app.rows('readings')).toMatchObject([
+    { lat: null, lon: null, altitudeM: expect.closeTo(1000, 0) },
+  ]);
+});
+
+test('after 30 days only a hike’s readings are kept', async () => {
+  const app = await runApp();
+  await app.pass({ seconds: 5 });
+  await app.dispatch(startHike());
+  await app.pass({ seconds: 5 });
+  await app.dispatch(stopHike());
+
+  await app.relaunch({ hoursLater: 31 * 24 });
+  await app.pass({ seconds: 5 });
+  await app.relaunch();
+
+  expect(await storedSeconds(app)).toEqual([10, 31 * 86_400 + 15]);
+});
+
+test('the store keeps a day of readings, one a minute, and the one before them', async () => {
+  const app = await hike([walk(26 * 60, { everyS: 30 })]);
+
+  expect(app.select((state) => state.altimeter.history.length)).toBeNear(1441, 1);
+});
+
+test('in the background outside a hike, no sensor, timer or request runs', async () => {
+  const app = await runApp();
+  await app.pass({ seconds: 1 });
+  app.backend.requests.length = 0;
+
+  await app.setInFront(false);
+  await app.reconnect();
+
+  expect(Object.keys(app.phone.listeners).sort()).toEqual([
+    'backgroundFixes',
+    'frontChange',
+    'reconnect',
+  ]);
+  expect([app.phone.isBackgroundGpsOn, app.backend.requests]).toEqual([false, []]);
+});
