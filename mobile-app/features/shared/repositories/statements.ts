@@ -25,6 +25,9 @@ export function insert<Fields extends Row<Fields>>(table: string, row: Fields): 
 /** Updates in place. `INSERT OR REPLACE` would delete the row first, and its children with it. */
 export function upsert<Fields extends Row<Fields>>(table: string, row: Fields): Statement {
   const { sql, params } = insert(table, row);
-  const updates = Object.keys(row).map((column) => `${column} = excluded.${column}`);
+  // Setting `id`, even to itself, makes SQLite check every row that refers to it.
+  const updates = Object.keys(row)
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
   return { sql: `${sql} ON CONFLICT DO UPDATE SET ${updates.join()}`, params };
 }
