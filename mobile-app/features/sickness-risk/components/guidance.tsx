@@ -4,12 +4,13 @@ import { Body, Bullets } from '@/features/shared/components/text';
 import { usePalette } from '@/features/shared/hooks/use-palette';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
 import { selectAssessment } from '../risk-slice';
-import { adviceFor, EMERGENCY_SIGNS, MILD_SIGNS } from '../utils/guidance';
+import { adviceFor, emergencySigns, MILD_SIGNS } from '../utils/guidance';
 
 export function Guidance() {
   const { danger, dangerTint } = usePalette();
   const units = useAppSelector(selectUnits);
   const level = useAppSelector((state) => selectAssessment(state)?.level);
+  const emergency = emergencySigns(units);
 
   return (
     <>
@@ -22,12 +23,9 @@ export function Guidance() {
         <Bullets items={MILD_SIGNS.signs} />
         <Body>{MILD_SIGNS.action}</Body>
       </Panel>
-      <Panel
-        title={EMERGENCY_SIGNS.title}
-        style={{ backgroundColor: dangerTint, borderColor: danger }}
-      >
-        <Bullets items={EMERGENCY_SIGNS.signs} />
-        <Body>{EMERGENCY_SIGNS.action}</Body>
+      <Panel title={emergency.title} style={{ backgroundColor: dangerTint, borderColor: danger }}>
+        <Bullets items={emergency.signs} />
+        <Body>{emergency.action}</Body>
       </Panel>
     </>
   );

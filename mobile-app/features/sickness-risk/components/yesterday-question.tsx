@@ -3,7 +3,7 @@ import type { RootState } from '@/app/store-types';
 import { selectUnits } from '@/features/settings';
 import { AltitudeForm } from '@/features/shared/components/altitude-form';
 import { Button } from '@/features/shared/components/button';
-import { ListRow } from '@/features/shared/components/list-group';
+import { ListRow } from '@/features/shared/components/list-row';
 import { Panel } from '@/features/shared/components/panel';
 import { Row } from '@/features/shared/components/row';
 import { Caption } from '@/features/shared/components/text';

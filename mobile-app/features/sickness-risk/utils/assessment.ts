@@ -6,6 +6,7 @@ import { assessRisk, rankOf, type Risk, type RiskLevel } from './risk';
 
 export interface Assessment extends Risk, Ascent {
   altitudeM: number;
+  errorM: number;
   /** Whether the level would be lower without the assumed altitude for yesterday. */
   restsOnAssumption: boolean;
   /** The level that holds without the assumption, and at the low end of the altitude's ±. */
@@ -34,6 +35,7 @@ export function assess(
     baseLevel,
     cause,
     altitudeM,
+    errorM,
     ascentM,
     knownAscentM,
     descentM,

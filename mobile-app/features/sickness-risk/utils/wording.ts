@@ -1,3 +1,4 @@
+import { formatAltitude } from '@/features/altimeter';
 import { formatLength, type Units } from '@/features/shared';
 import type { Assessment } from './assessment';
 import type { LastDay } from './last-day';
@@ -29,9 +30,10 @@ export function describeReason(assessment: Assessment, units: Units): string {
   return steps < 0 ? `${cause}, lowered as you are acclimatised` : cause;
 }
 
-export function describeAlert({ level, sureLevel, altitudeM }: Assessment, units: Units): string {
+export function describeAlert(assessment: Assessment, units: Units): string {
+  const { level, sureLevel } = assessment;
   const risk = level === sureLevel ? LEVEL_NAMES[level] : `At least ${sureLevel}`;
-  return `${risk} at ${formatLength(altitudeM, units)}. It matters most if you sleep this high. Watch for symptoms.`;
+  return `${risk} at ${formatAltitude(assessment, units)}. It matters most if you sleep this high. Watch for symptoms.`;
 }
 
 export function describeYesterday(
