@@ -60,6 +60,7 @@ export const devAdapters: Adapters = {
   backgroundGps: { listen: () => undefined, start: done, stop: done },
   notifier: {
     requestPermission: () => Promise.resolve(getWorld().areNotificationsAllowed),
+    isAllowed: () => Promise.resolve(getWorld().areNotificationsAllowed),
     notify: ({ title }) =>
       getWorld().areNotificationsAllowed ? announce(`Stand-in notification: ${title}`) : done(),
   },

@@ -21,7 +21,7 @@ import { RiskCard } from '@/features/sickness-risk/components/risk-card';
 import { SosButton } from '@/features/sos/components/sos-button';
 import { selectFeelsLikeTile, selectUvTile } from '@/features/weather';
 import { PlaceName } from '@/features/weather/components/place-name';
-import { askForBarometer, askForLocation } from '../services/sensors';
+import { askForBarometer, enableLocation } from '../services/sensors';
 
 const SLOT_TILES = {
   pressure: selectPressureTile,
@@ -50,7 +50,7 @@ export function DashboardScreen() {
       <Screen isTab title={<PlaceName />} actions={actions}>
         <AltitudeHero onCalibrate={() => navigation.navigate('Calibration')} />
         <AlertStrip />
-        <LocationNotice onAsk={() => void dispatch(askForLocation())} />
+        <LocationNotice onEnable={() => void dispatch(enableLocation())} />
         <BarometerNotice onAsk={() => void dispatch(askForBarometer())} />
         <FaultNotices />
         <ProEndingNotice />

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { StackRoutes } from '@/config/routes';
 import { AlertStrip } from '@/features/alerts/components/alert-strip';
+import { NotificationsNotice } from '@/features/alerts/components/notifications-notice';
 import { deleteHike } from '@/features/hiking';
 import { ActivityRow } from '@/features/hiking/components/activity-row';
 import { HikeControls } from '@/features/hiking/components/hike-controls';
@@ -10,13 +11,13 @@ import { PastHikeList } from '@/features/hiking/components/past-hike-list';
 import { LocationNotice } from '@/features/position/components/location-notice';
 import { DeleteAction } from '@/features/shared/components/delete-action';
 import { FaultNotices } from '@/features/shared/components/fault-notices';
-import { ListRow } from '@/features/shared/components/list-group';
+import { ListRow } from '@/features/shared/components/list-row';
 import { Panel } from '@/features/shared/components/panel';
 import { Screen } from '@/features/shared/components/screen';
 import { useAppNavigation } from '@/features/shared/hooks/use-app-navigation';
 import { useAppDispatch } from '@/features/shared/hooks/use-store';
 import { SosButton } from '@/features/sos/components/sos-button';
-import { askForLocation } from '../services/sensors';
+import { enableLocation } from '../services/sensors';
 
 export function HikingScreen() {
   const dispatch = useAppDispatch();
@@ -24,10 +25,11 @@ export function HikingScreen() {
   return (
     <Screen title="Hiking" actions={<SosButton />}>
       <AlertStrip />
-      <LocationNotice onAsk={() => void dispatch(askForLocation())} />
+      <LocationNotice onEnable={() => void dispatch(enableLocation())} />
       <FaultNotices />
       <HikeFigures />
       <HikeControls onSaved={(sessionId) => navigation.navigate('HikeSummary', { sessionId })} />
+      <NotificationsNotice />
       <Panel padding="none">
         <ActivityRow />
         <ListRow

@@ -6,7 +6,7 @@ import {
   selectLiveFix,
   selectLocationAccess,
 } from '@/features/position';
-import { attempt, guard, reportFault, selectIsInFront } from '@/features/shared';
+import { attempt, guard, openAppSettings, reportFault, selectIsInFront } from '@/features/shared';
 import type { AppThunk } from '../store-types';
 import { takeSample, takeWatchedFix } from './samples';
 
@@ -86,6 +86,12 @@ export const stopSensors =
 export const askForLocation = (): AppThunk<Promise<void>> => async (dispatch) => {
   await dispatch(attempt('ask for location', ({ gps }) => gps.requestAccess()));
   await dispatch(syncSensors());
+};
+
+/** Android reads an expired "Only this time" as a refusal, and only a new prompt renews it. */
+export const enableLocation = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(askForLocation());
+  if (selectLocationAccess(getState()) === 'refused') await dispatch(openAppSettings());
 };
 
 export const askForBarometer = (): AppThunk<Promise<void>> => async (dispatch) => {

@@ -98,7 +98,11 @@ export function connect(phone: Phone): Adapters {
       onChange: (listener) => (listeners.frontChange = listener),
     },
     network: { onReconnect: (listener) => (listeners.reconnect = listener) },
-    notifier: { requestPermission: () => Promise.resolve(false), notify: done },
+    notifier: {
+      requestPermission: () => Promise.resolve(false),
+      isAllowed: () => Promise.resolve(false),
+      notify: done,
+    },
     photoLibrary: { savePictureOf: () => Promise.resolve('refused') },
     messaging: {
       canSendSms: () => Promise.resolve(false),

@@ -33,6 +33,7 @@ export async function* replay(rows: TraceRow[]) {
   const alerts: string[] = [];
   const notifier: Notifier = {
     requestPermission: () => Promise.resolve(true),
+    isAllowed: () => Promise.resolve(true),
     notify: ({ type }) => Promise.resolve(void alerts.push(type)),
   };
 

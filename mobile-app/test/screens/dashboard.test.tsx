@@ -47,6 +47,15 @@ describe('location', () => {
     expect(open).toHaveBeenCalled();
   });
 
+  test('that was allowed only once is asked for again', async () => {
+    const app = await openApp({ locationAccess: 'refused' });
+    app.adapters.gps.requestAccess = async () => (app.phone.locationAccess = 'granted');
+
+    await press('Enable location');
+
+    expect(screen.queryByText('No access to location')).toBeNull();
+  });
+
   test('recovers on return from the phone’s settings', async () => {
     const app = await openApp({ locationAccess: 'refused' });
 

@@ -75,6 +75,15 @@ describe('Hiking', () => {
     expect(screen.getByText(/^No hikes yet/)).toBeVisible();
   });
 
+  test('says when notifications are off', async () => {
+    const app = await openApp();
+    app.notifier.hasPermission = false;
+
+    await go('Tools', 'Hiking');
+
+    expect(screen.getByText('Notifications are off')).toBeVisible();
+  });
+
   test('says why it cannot start without location', async () => {
     await openApp({ locationAccess: 'refused' });
 

@@ -52,6 +52,11 @@ export const reportCondition =
     if (hasReturned) dispatch(keep({ ...latest, isOngoing: true }));
   };
 
+export const canNotify =
+  (): AppThunk<Promise<boolean>> =>
+  (_dispatch, _getState, { notifier }) =>
+    notifier.isAllowed().catch(() => false);
+
 export const dismissAlert = (alert: Alert) => keep({ ...alert, isDismissed: true });
 
 export const restoreAlerts = (): AppThunk<Promise<void>> => async (dispatch, getState) => {

@@ -3,7 +3,7 @@ import { selectIsPro } from '@/features/pro';
 import { useProGate } from '@/features/pro/hooks/use-pro-gate';
 import { selectUnits } from '@/features/settings';
 import { ChoiceDialog } from '@/features/shared/components/choice-dialog';
-import { ListRow } from '@/features/shared/components/list-group';
+import { ListRow } from '@/features/shared/components/list-row';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import { selectActivity } from '../hiking-slice';
 import { chooseActivity } from '../services/hike-service';

@@ -54,7 +54,7 @@ export function HikeControls({ onSaved }: HikeControlsProps) {
       </Row>
       <Footnote>
         {state === 'running'
-          ? 'Recording. It goes on when you lock the phone.'
+          ? 'Recording. It goes on when you lock the phone, though pressure alerts may not.'
           : 'Paused. Nothing is counted, and a locked phone gives no alerts.'}
       </Footnote>
       {isAsking && (

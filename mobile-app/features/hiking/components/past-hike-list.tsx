@@ -3,7 +3,7 @@ import { SPACE } from '@/constants/layout';
 import { selectUnits } from '@/features/settings';
 import { formatDateTime, formatDistance, formatLength, formatSpan } from '@/features/shared';
 import { Footnote } from '@/features/shared/components/footnote';
-import { ListRow } from '@/features/shared/components/list-group';
+import { ListRow } from '@/features/shared/components/list-row';
 import { Panel } from '@/features/shared/components/panel';
 import { useLoaded } from '@/features/shared/hooks/use-loaded';
 import { useAppSelector } from '@/features/shared/hooks/use-store';

@@ -54,7 +54,7 @@ export function Welcome({ onContinue }: WelcomeProps) {
             Hypso
           </Figure>
           <Text variant="titleMedium" style={styles.promise}>
-            How high you are, and how sure that is.{'\n'}No signal needed.
+            An honest altimeter.{'\n'}No signal needed.
           </Text>
         </View>
         <View

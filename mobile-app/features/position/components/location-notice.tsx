@@ -7,28 +7,21 @@ const NEEDS_LOCATION =
   'Coordinates, hiking, calibration by GPS and your position in an SOS need it.';
 
 interface LocationNoticeProps {
-  onAsk: () => void;
+  onEnable: () => void;
 }
 
-export function LocationNotice({ onAsk }: LocationNoticeProps) {
+export function LocationNotice({ onEnable }: LocationNoticeProps) {
   const dispatch = useAppDispatch();
   const openSettings = () => void dispatch(openAppSettings());
 
   switch (useAppSelector(selectLocationAccess)) {
     case 'notAsked':
-      return (
-        <Notice
-          title="Hypso needs your location"
-          message={NEEDS_LOCATION}
-          action={{ label: 'Allow location', onPress: onAsk }}
-        />
-      );
     case 'refused':
       return (
         <Notice
           title="No access to location"
           message={NEEDS_LOCATION}
-          action={{ label: 'Enable location', onPress: openSettings }}
+          action={{ label: 'Enable location', onPress: onEnable }}
         />
       );
     case 'switchedOff':

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/constants/layout';
 import { type Units, unitsSchema } from '@/features/shared';
-import { ListGroup, ListRow } from '@/features/shared/components/list-group';
+import { ListGroup } from '@/features/shared/components/list-group';
+import { ListRow } from '@/features/shared/components/list-row';
 import { Segments } from '@/features/shared/components/segments';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import { selectUnits, settingsChanged } from '../settings-slice';
@@ -43,5 +43,5 @@ export function UnitChoices() {
 }
 
 const styles = StyleSheet.create({
-  segments: { width: 132, margin: SPACE.s },
+  segments: { width: 124 },
 });

@@ -1,6 +1,7 @@
 import * as Sms from 'expo-sms';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import type { Messaging } from '@/features/shared/device';
+import { log } from './log';
 
 export const messaging: Messaging = {
   // On Android this only vouches for the hardware, so opening the composer can still reject.
@@ -11,6 +12,9 @@ export const messaging: Messaging = {
   },
 
   async openShareSheet(text) {
-    await Share.share({ message: text });
+    const sharing = Share.share({ message: text });
+    // Android answers as the sheet opens. iOS never does if the user cancels in the chosen app.
+    if (Platform.OS === 'android') await sharing;
+    else sharing.catch((error: unknown) => log.error('Sharing failed', error));
   },
 };

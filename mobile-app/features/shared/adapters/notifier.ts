@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   type NotificationSettings,
 } from '@notifee/react-native';
@@ -19,17 +20,21 @@ const SMALL_ICON = 'location_foreground_service_icon';
 // A tap only opens the app, but Notifee warns of every background event that has no handler.
 notifee.onBackgroundEvent(() => Promise.resolve());
 
-function isAllowed({ authorizationStatus }: NotificationSettings): boolean {
+function allows({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
 export const notifier: Notifier = {
   async requestPermission() {
-    return isAllowed(await notifee.requestPermission({ badge: false, carPlay: false }));
+    return allows(await notifee.requestPermission({ badge: false, carPlay: false }));
+  },
+
+  async isAllowed() {
+    return allows(await notifee.getNotificationSettings());
   },
 
   async notify({ type, title, message }) {
-    if (!isAllowed(await notifee.getNotificationSettings())) return;
+    if (!(await notifier.isAllowed())) return;
 
     await notifee.createChannel(CHANNEL);
     await notifee.displayNotification({
@@ -40,6 +45,8 @@ export const notifier: Notifier = {
         channelId: CHANNEL.id,
         smallIcon: SMALL_ICON,
         pressAction: { id: 'default' },
+        // Without it, Android cuts the message at one line.
+        style: { type: AndroidStyle.BIGTEXT, text: message },
         // Android 7 has no channels, and reads these two from the notification.
         importance: CHANNEL.importance,
         sound: CHANNEL.sound,

@@ -1,5 +1,5 @@
-import { Dialog, Portal } from 'react-native-paper';
 import { ChoiceList, type ChoiceListProps } from './choice-list';
+import { Dialog } from './dialog';
 
 interface ChoiceDialogProps<Value> extends ChoiceListProps<Value> {
   title: string;
@@ -19,13 +19,8 @@ export function ChoiceDialog<Value extends string | number>({
   }
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={onClose}>
-        <Dialog.Title maxFontSizeMultiplier={1.2}>{title}</Dialog.Title>
-        <Dialog.Content>
-          <ChoiceList {...list} onChoose={choose} />
-        </Dialog.Content>
-      </Dialog>
-    </Portal>
+    <Dialog title={title} onClose={onClose}>
+      <ChoiceList {...list} onChoose={choose} />
+    </Dialog>
   );
 }

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { Button } from './button';
+import { Dialog } from './dialog';
 import { Body } from './text';
 
 interface ConfirmDialogProps {
@@ -20,16 +20,13 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel}>
-        <Dialog.Title maxFontSizeMultiplier={1.2}>{title}</Dialog.Title>
-        <Dialog.Content style={styles.content}>
-          <Body>{message}</Body>
-          <Button label={confirmLabel} onPress={onConfirm} />
-          <Button kind="text" label="Cancel" onPress={onCancel} />
-        </Dialog.Content>
-      </Dialog>
-    </Portal>
+    <Dialog title={title} onClose={onCancel}>
+      <View style={styles.content}>
+        <Body>{message}</Body>
+        <Button label={confirmLabel} onPress={onConfirm} />
+        <Button kind="text" label="Cancel" onPress={onCancel} />
+      </View>
+    </Dialog>
   );
 }
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { HelperText, TextInput, type TextInputProps } from 'react-native-paper';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { usePalette } from '../hooks/use-palette';
 
 export interface FieldProps extends Omit<TextInputProps, 'error' | 'ref'> {
@@ -8,6 +9,7 @@ export interface FieldProps extends Omit<TextInputProps, 'error' | 'ref'> {
 }
 
 export function Field({ label, problem, ...props }: FieldProps) {
+  useAnnouncement(problem);
   const hasProblem = problem !== undefined;
   return (
     <View>
@@ -20,7 +22,7 @@ export function Field({ label, problem, ...props }: FieldProps) {
         {...props}
       />
       {hasProblem && (
-        <HelperText type="error" role="alert" aria-live="polite">
+        <HelperText type="error" role="alert">
           {problem}
         </HelperText>
       )}

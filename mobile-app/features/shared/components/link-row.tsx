@@ -1,6 +1,6 @@
 import { useAppDispatch } from '../hooks/use-store';
 import { openWebPage } from '../services/system-service';
-import { ListRow } from './list-group';
+import { ListRow } from './list-row';
 import { showToast } from './toast';
 
 interface LinkRowProps {

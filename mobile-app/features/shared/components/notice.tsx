@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { SPACE } from '@/constants/layout';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { usePalette } from '../hooks/use-palette';
 import { Button, IconAction } from './button';
 import { Panel } from './panel';
@@ -14,6 +15,7 @@ interface NoticeProps {
 }
 
 export function Notice({ title, message, isUrgent = false, action, onDismiss }: NoticeProps) {
+  useAnnouncement(`${title}. ${message}`);
   const palette = usePalette();
   const accent = isUrgent ? palette.danger : palette.caution;
   const backgroundColor = isUrgent ? palette.dangerTint : palette.cautionTint;
@@ -21,7 +23,7 @@ export function Notice({ title, message, isUrgent = false, action, onDismiss }: 
   return (
     <Panel
       padding="none"
-      aria-live="polite"
+
       style={[styles.notice, { backgroundColor, borderColor: accent }]}
     >
       <View style={[styles.words, onDismiss && styles.besideDismiss]}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch, TouchableRipple } from 'react-native-paper';
 import { SPACE } from '@/constants/layout';
-import { ListRow } from './list-group';
+import { ListRow } from './list-row';
 
 interface SwitchRowProps {
   title: string;
@@ -17,6 +17,7 @@ export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps) {
     <TouchableRipple
       role="switch"
       aria-label={words.title}
+      accessibilityHint={words.description}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >
@@ -28,5 +29,5 @@ export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps) {
 }
 
 const styles = StyleSheet.create({
-  picture: { pointerEvents: 'none', paddingRight: SPACE.l },
+  picture: { pointerEvents: 'none', paddingRight: SPACE.xs },
 });

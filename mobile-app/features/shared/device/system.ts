@@ -29,6 +29,8 @@ interface Notice {
 export interface Notifier {
   /** Resolves to whether notifications are allowed. */
   requestPermission(): Promise<boolean>;
+  /** Never prompts. */
+  isAllowed(): Promise<boolean>;
   /** Shows nothing when notifications are refused. */
   notify(alert: Notice): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { TARGET_SIZE } from '@/constants/layout';
 
 /** The native default of 200 ms is too quick for cold or gloved hands. */
 const LONGEST_TAP_GAP_MS = 350;
@@ -12,6 +13,7 @@ export const useDoubleTap = (testId: string, onDoubleTap: () => void) =>
       Gesture.Tap()
         .numberOfTaps(2)
         .maxDelay(LONGEST_TAP_GAP_MS)
+        .maxDistance(TARGET_SIZE)
         .runOnJS(true)
         .withTestId(testId)
         .onStart(onDoubleTap),

@@ -1,6 +1,7 @@
 import { DeleteAction } from '@/features/shared/components/delete-action';
 import { Footnote } from '@/features/shared/components/footnote';
-import { ListGroup, ListRow } from '@/features/shared/components/list-group';
+import { ListGroup } from '@/features/shared/components/list-group';
+import { ListRow } from '@/features/shared/components/list-row';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import { selectContacts } from '../contacts-slice';
 import { removeContact } from '../services/contact-service';

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/features/shared/components/button';
 import { Figure } from '@/features/shared/components/figure';
 import { Body } from '@/features/shared/components/text';
+import { useAnnouncement } from '@/features/shared/hooks/use-announcement';
 import { usePalette } from '@/features/shared/hooks/use-palette';
 import { useCountdown } from '../hooks/use-countdown';
 
@@ -14,10 +15,11 @@ interface SosCountdownProps {
 
 /** An ordinary view: iOS would not show a share sheet over a native modal that is closing. */
 export function SosCountdown({ onEnd, onCancel }: SosCountdownProps) {
+  useAnnouncement(`Your SOS message opens in ${COUNTDOWN_S} seconds, unless you cancel.`);
   const secondsLeft = useCountdown(COUNTDOWN_S, onEnd);
   return (
     <>
-      <View accessible role="timer" aria-live="assertive" style={styles.countdown}>
+      <View accessible role="timer" style={styles.countdown}>
         <Body>Your SOS message opens in</Body>
         <Figure size={160} color={usePalette().danger} allowFontScaling={false}>
           {secondsLeft}

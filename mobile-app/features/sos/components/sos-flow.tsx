@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import { Button } from '@/features/shared/components/button';
-import { ListGroup, ListRow } from '@/features/shared/components/list-group';
+import { ListGroup } from '@/features/shared/components/list-group';
+import { ListRow } from '@/features/shared/components/list-row';
 import { Notice } from '@/features/shared/components/notice';
 import { Panel } from '@/features/shared/components/panel';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';

@@ -4,7 +4,7 @@ import { selectUnits } from '@/features/settings';
 import { formatDateTime, formatTemperature, selectNow } from '@/features/shared';
 import { Button } from '@/features/shared/components/button';
 import { DeleteAction } from '@/features/shared/components/delete-action';
-import { ListRow } from '@/features/shared/components/list-group';
+import { ListRow } from '@/features/shared/components/list-row';
 import { Panel } from '@/features/shared/components/panel';
 import { Row } from '@/features/shared/components/row';
 import { Body, Caption } from '@/features/shared/components/text';

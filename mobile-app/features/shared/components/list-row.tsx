@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, TouchableRipple } from 'react-native-paper';
+import { SPACE, TARGET_SIZE } from '@/constants/layout';
+import { usePalette } from '../hooks/use-palette';
+import { Body, Caption } from './text';
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  icon?: string;
+  end?: ReactNode;
+  onPress?: () => void;
+}
+
+/** Screen readers call Paper's list item disabled unless it can be pressed. This one is just text. */
+export function ListRow({ title, description, icon, end, onPress }: ListRowProps) {
+  const { mutedText } = usePalette();
+  const row = (
+    <View style={styles.row}>
+      {icon !== undefined && <Icon source={icon} size={24} color={mutedText} />}
+      <View accessible={!onPress} style={styles.words}>
+        <Body>{title}</Body>
+        {description !== undefined && <Caption>{description}</Caption>}
+      </View>
+      {onPress ? <Icon source="chevron-right" size={24} color={mutedText} /> : end}
+    </View>
+  );
+  if (!onPress) return row;
+  return (
+    <TouchableRipple role="button" onPress={onPress}>
+      {row}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TARGET_SIZE + SPACE.s,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingVertical: SPACE.s,
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.m,
+  },
+  words: { flex: 1 },
+});
