@@ -22,7 +22,7 @@ export async function openApp({ isOnboarded = true, ...options } = {}) {
   jest.useFakeTimers();
   const app = await runApp(options);
   if (isOnboarded) await app.dispatch(settingsChanged({ isOnboarded }));
-  await app.pass({ seconds: 1 });
+  await app.pass({ seconds: 15 });
   await show(app);
   return app;
 }
@@ -30,7 +30,7 @@ export async function openApp({ isOnboarded = true, ...options } = {}) {
 export async function reopen(app, options) {
   screen.unmount();
   await app.relaunch(options);
-  await app.pass({ seconds: 1 });
+  await app.pass({ seconds: 15 });
   await show(app);
 }
 

@@ -40,7 +40,7 @@ export const selectOxygen = createAppSelector(
 /** This moment as a reading, or null while the altitude's sensor is quiet. */
 export const selectReading = createAppSelector(
   [selectNow, selectAltitude, selectLiveFix, selectLivePressure, selectAltimeter],
-  (now, altitude, fix, pressure, { calibration }): Reading | null => {
+  (now, altitude, fix, pressure, { goodFixTs }): Reading | null => {
     if (!altitude?.isLive) return null;
     return {
       ts: now,
@@ -56,7 +56,7 @@ export const selectReading = createAppSelector(
       source: altitude.source,
       altOffsetM: altitude.altOffsetM,
       settledTs: altitude.settledTs,
-      hasGoodFix: calibration?.setBy === 'gps' && isRecent(calibration.ts, now, MINUTE_MS),
+      hasGoodFix: isRecent(goodFixTs, now, MINUTE_MS),
       isInCabin: altitude.isInCabin,
     };
   },

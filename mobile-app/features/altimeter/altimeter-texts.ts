@@ -55,10 +55,12 @@ export function selectAltitudeAge(state: RootState): string | null {
 }
 
 function describeSource(altitude: Altitude, calibration: Calibration | null, now: number): string {
-  if (altitude.isInCabin)
+  if (altitude.isInCabin) {
     return altitude.source === 'gps' ? 'GPS, in a pressurised cabin' : 'cabin pressure';
-  if (altitude.source === 'gps')
+  }
+  if (altitude.source === 'gps') {
     return altitude.altOffsetM === 0 ? 'GPS alone' : 'GPS, corrected by you';
+  }
   if (altitude.source === 'uncalibrated' || !calibration) return 'not calibrated';
   return `calibrated by ${calibration.setBy === 'gps' ? 'GPS' : 'you'} ${formatAge(calibration.ts, now)}`;
 }

@@ -10,8 +10,9 @@ const selectNoRiskReason = (state: RootState) =>
 
 export function selectRiskTexts(state: RootState) {
   const assessment = selectAssessment(state);
-  if (!assessment)
+  if (!assessment) {
     return { level: null, name: DASH, reason: selectNoRiskReason(state), restsOnAssumption: false };
+  }
 
   const { level, restsOnAssumption } = assessment;
   const reason = [describeReason(assessment, selectUnits(state)), selectAltitudeAge(state)]
@@ -25,10 +26,10 @@ export function selectAscentTile(state: RootState): TileText {
   const assessment = selectAssessment(state);
   if (!assessment) return { label, value: DASH, caption: selectNoRiskReason(state) };
 
-  const { ascentM, knownAscentM } = assessment;
+  const { ascentM, isAssumed } = assessment;
   return {
     label,
     value: formatLength(ascentM, selectUnits(state)),
-    caption: ascentM > knownAscentM ? 'Assumed' : 'From the low point',
+    caption: isAssumed ? 'Assumed' : 'From the low point',
   };
 }

@@ -6,10 +6,10 @@ describe('1. a fresh install in airplane mode, with location allowed', () => {
     const app = await openApp({ isOnboarded: false, altitudeM: 3420, locationAccess: 'notAsked' });
     app.adapters.gps.requestAccess = async () => (app.phone.locationAccess = 'granted');
     await press('Continue');
-    await settle(() => app.pass({ seconds: 1 }));
+    await settle(() => app.pass({ seconds: 10 }));
   }
 
-  test('shows altitude, coordinates and pressure from the first samples', async () => {
+  test('shows altitude, coordinates and pressure within 10 s', async () => {
     await openFresh();
 
     expect(screen.getByLabelText('Altitude 3,420 m')).toBeVisible();

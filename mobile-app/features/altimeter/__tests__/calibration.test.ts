@@ -71,6 +71,25 @@ describe('the ±', () => {
     expect((await runSettled()).shown().errorM).toBeLessThan(10);
   });
 
+  test.each([
+    [1, 100],
+    [10, 48],
+  ])('after %d s of first fixes is about %d m', async (seconds, errorM) => {
+    const app = await runApp();
+
+    await app.pass({ seconds });
+
+    expect(app.shown().errorM).toBeNear(errorM, 2);
+  });
+
+  test('widens towards GPS that keeps disagreeing', async () => {
+    const app = await runSettled();
+
+    await app.pass({ minutes: 7, everyS: 5, fix: { altitudeM: 2200 } });
+
+    expect(app.shown().errorM).toBeGreaterThan(100);
+  });
+
   test('widens to cover three hours of weather without GPS', async () => {
     const app = await runSettled();
 

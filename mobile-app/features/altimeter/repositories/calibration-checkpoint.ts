@@ -12,6 +12,7 @@ const calibration = z.object({
   air: z.object({ best: byQuantity, covariance: z.record(quantity, byQuantity) }),
   setBy: z.enum(['gps', 'user']),
   trustS: z.number(),
+  disputeM: z.number(),
   settledTs: z.number().nullable(),
   runStartTs: z.number(),
   jumpM: z.number(),

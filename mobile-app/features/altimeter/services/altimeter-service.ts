@@ -19,7 +19,7 @@ const update =
     const before = selectAltimeter(getState());
     const after = change(before, selectNow(getState()));
     dispatch(altimeterChanged(after));
-    dispatch(reviseHistory(before.calibration, after.calibration));
+    dispatch(reviseHistory(before, after));
   };
 
 export const measurePressure = (sample: PressureSample) =>

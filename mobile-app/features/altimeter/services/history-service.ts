@@ -7,9 +7,10 @@ import {
   readingsBetween,
   reviseReading,
 } from '../repositories/reading-repository';
-import type { Calibration } from '../utils/calibration';
-import { revisedReadings, withReading } from '../utils/history';
+import type { Altimeter } from '../utils/altimeter';
+import { withReading } from '../utils/history';
 import type { Reading } from '../utils/reading';
+import { revisedReadings } from '../utils/revisions';
 
 /** Adds the reading to the history, and returns the statement that stores it. */
 export const recordReading =
@@ -20,7 +21,7 @@ export const recordReading =
   };
 
 export const reviseHistory =
-  (before: Calibration | null, after: Calibration | null): AppThunk =>
+  (before: Altimeter, after: Altimeter): AppThunk =>
   (dispatch, getState) => {
     const { history } = getState().altimeter;
     const revised = revisedReadings(history, before, after);

@@ -1,7 +1,8 @@
 import { type Fix, SECOND_MS } from '@/features/shared';
 import { pressureAltitudeM } from './atmosphere';
 import { isInCabinAt, showsCabin } from './cabin';
-import { calibrateByFix, calibrateByUser, type Calibration } from './calibration';
+import { calibrateByFix, calibrateByUser } from './calibrate';
+import type { Calibration } from './calibration';
 import { hasAltitude, isGoodFix } from './gps-error';
 import { followFix, type GpsTrack } from './gps-track';
 import { isBelievable, livePressure, type PressureSample } from './pressure-gate';
@@ -13,6 +14,7 @@ export interface Altimeter {
   gpsTrack: GpsTrack | null;
   /** What a known altitude added to GPS, when there was no barometer to calibrate. */
   gpsCorrection: { altOffsetM: number; ts: number } | null;
+  goodFixTs: number | null;
   cabinSeenTs: number | null;
 }
 
@@ -21,6 +23,7 @@ export const NEW_ALTIMETER: Altimeter = {
   calibration: null,
   gpsTrack: null,
   gpsCorrection: null,
+  goodFixTs: null,
   cabinSeenTs: null,
 };
 
@@ -43,6 +46,7 @@ export function withFix(altimeter: Altimeter, fix: Fix): Altimeter {
 
   if (isGoodFix(fix) && baroAltM !== null && !isInCabinAt(next.cabinSeenTs, fix.ts)) {
     next.calibration = calibrateByFix(altimeter.calibration, fix, baroAltM);
+    next.goodFixTs = fix.ts;
   }
   return next;
 }

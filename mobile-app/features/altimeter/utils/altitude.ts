@@ -33,7 +33,7 @@ function fromBarometer(altimeter: Altimeter, pressure: PressureSample, now: numb
   const { altitudeM, errorM } = calibration ? calibratedAltitude(calibration) : uncalibrated;
   return {
     altitudeM,
-    errorM,
+    errorM: errorM + (calibration?.disputeM ?? 0),
     source: calibration ? 'calibrated' : 'uncalibrated',
     sensedTs: pressure.ts,
     isLive: livePressure(pressure, now) !== null,

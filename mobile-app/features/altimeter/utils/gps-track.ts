@@ -10,6 +10,9 @@ export interface GpsTrack {
   /** `slope` is metres up for each metre along. */
   belief: Belief<'altitudeM' | 'slope'>;
   trustS: number;
+  startTs: number;
+  /** How far the last fix moved the altitude at a stroke. A weighed fix leaves this 0. */
+  jumpM: number;
 }
 
 // A mountain route is typically this steep, and keeps its overall slope this far.
@@ -32,7 +35,13 @@ export function followFix(track: GpsTrack | null, fix: AltitudeFix): GpsTrack {
   const seen = { value: fix.altitudeM, variance: typicalErrorM(fix) ** 2 };
   if (!track || !isRecent(track.fix.ts, fix.ts, LONGEST_GAP_MS)) {
     const slope = { value: 0, variance: SLOPE_SPREAD ** 2 };
-    return { fix, belief: believe({ altitudeM: seen, slope }), trustS: 0 };
+    return {
+      fix,
+      belief: believe({ altitudeM: seen, slope }),
+      trustS: 0,
+      startTs: fix.ts,
+      jumpM: 0,
+    };
   }
 
   const gapS = (fix.ts - track.fix.ts) / SECOND_MS;
@@ -46,14 +55,14 @@ export function followFix(track: GpsTrack | null, fix: AltitudeFix): GpsTrack {
   const bumpy = blur(uphill, 'altitudeM', (ROUGHNESS * alongM) ** 2 / gapS);
   const expected = fade(bumpy, 'slope', Math.exp(-alongM / SLOPE_MEMORY_M), SLOPE_SPREAD);
 
-  const { belief, trustS } = weighFix({
+  const { belief, trustS, jumpM } = weighFix({
     belief: expected,
     name: 'altitudeM',
     seen,
     gapS,
     trustS: track.trustS,
   });
-  return { fix, belief, trustS: Math.min(trustS, MOST_TRUST_S) };
+  return { ...track, fix, belief, jumpM, trustS: Math.min(trustS, MOST_TRUST_S) };
 }
 
 export const isTrackLive = (track: GpsTrack, now: number) =>

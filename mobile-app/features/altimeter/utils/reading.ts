@@ -16,7 +16,7 @@ export const readingSchema = z.object({
   source: z.enum(ALTITUDE_SOURCES),
   altOffsetM: z.number(),
   settledTs: z.number().nullable(),
-  /** Whether a good fix checked the calibration in the minute before. */
+  /** Whether a good fix came in the minute before. */
   hasGoodFix: sqlBoolean,
   isInCabin: sqlBoolean,
 });
@@ -32,15 +32,31 @@ export type Height = Pick<
 /** Whether the altitude stands on its own, or may yet be moved by a calibration. */
 export const isFirm = (height: Height) => height.settledTs !== null || height.source === 'gps';
 
+/** Neither weather nor legs move the altitude this far between two samples. */
+export const IMPOSSIBLE_JUMP_M = 100;
+
+const VAGUE_ERROR_M = 100;
+
+/** The most that a day's weather and the air's warmth can put between a rise and its pressure. */
+const MOST_AIR_EFFECT = { metres: 250, share: 0.1 };
+
+/** A vague GPS altitude has no pressure to fall back on, so no rise can be measured from it. */
+export const isVague = ({ source, errorM }: Reading) => source === 'gps' && errorM > VAGUE_ERROR_M;
+
 /**
  * How far the user went up. Firm altitudes leave the weather out of it. Any others are compared by
  * pressure, which leaves the calibration out of it.
  */
 export function riseBetweenM(from: Height, to: Height): number {
-  const areFirm = isFirm(from) && isFirm(to);
-  if (!areFirm && from.baroAltM !== null && to.baroAltM !== null)
-    return to.baroAltM - from.baroAltM;
+  const byAltitudeM = to.altitudeM - from.altitudeM;
+  if (from.source === 'gps' && to.source === 'gps') {
+    return byAltitudeM - (to.altOffsetM - from.altOffsetM);
+  }
+  if (from.baroAltM === null || to.baroAltM === null) return byAltitudeM;
 
-  const areFromGps = from.source === 'gps' && to.source === 'gps';
-  return to.altitudeM - from.altitudeM - (areFromGps ? to.altOffsetM - from.altOffsetM : 0);
+  const byPressureM = to.baroAltM - from.baroAltM;
+  // Beyond this, one of the altitudes was mistyped.
+  const mostGapM = MOST_AIR_EFFECT.metres + MOST_AIR_EFFECT.share * Math.abs(byPressureM);
+  const areSound = isFirm(from) && isFirm(to) && Math.abs(byAltitudeM - byPressureM) <= mostGapM;
+  return areSound ? byAltitudeM : byPressureM;
 }

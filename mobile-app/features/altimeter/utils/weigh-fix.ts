@@ -8,8 +8,9 @@ const HALF_WEIGHT_SURPRISE = 1.8;
 
 const DISAGREEING_SURPRISE = 3;
 
-/** After a gap, one fix speaks for this much time and no more. */
-const LONGEST_SAY_S = 10;
+// A fix speaks for the time since the one before, up to a minute. After a break it speaks only for itself.
+const LONGEST_SAY_S = 60;
+const BREAK_S = 10 * 60;
 
 export const agrees = <Name extends string>(
   belief: Belief<Name>,
@@ -28,7 +29,7 @@ interface Weighing<Name extends string> {
   trustS: number;
 }
 
-/** Weighs one fix against a belief. GPS wins outright only once it has used up the trust. */
+/** Weighs one fix against a belief. Once GPS has used up the trust, the belief jumps to it. */
 export function weighFix<Name extends string>({
   belief,
   name,
@@ -36,16 +37,18 @@ export function weighFix<Name extends string>({
   gapS,
   trustS,
 }: Weighing<Name>) {
-  const sayS = Math.min(gapS, LONGEST_SAY_S);
+  const sayS = gapS > BREAK_S ? 1 : Math.min(gapS, LONGEST_SAY_S);
   const trustLeftS = trustS + (agrees(belief, name, seen) ? sayS : -sayS);
-  if (trustLeftS < 0) return { belief: replace(belief, name, seen), trustS: 0, hasGpsWon: true };
+  if (trustLeftS < 0) {
+    return {
+      belief: replace(belief, name, seen),
+      trustS: 0,
+      jumpM: seen.value - belief.best[name],
+    };
+  }
 
   const freshness = Math.min(1, gapS / ERROR_MEMORY_S);
   const plausibility = 1 / (1 + (surprise(belief, name, seen) / HALF_WEIGHT_SURPRISE) ** 4);
   const variance = seen.variance / (freshness * plausibility);
-  return {
-    belief: observe(belief, name, { ...seen, variance }),
-    trustS: trustLeftS,
-    hasGpsWon: false,
-  };
+  return { belief: observe(belief, name, { ...seen, variance }), trustS: trustLeftS, jumpM: 0 };
 }

@@ -1,3 +1,4 @@
+import { setKnownAltitude } from '@/features/altimeter';
 import { runApp } from '@/test/running-app';
 import { selectDayOfPressure, selectTrend } from '../pressure-selectors';
 
@@ -49,6 +50,15 @@ test('a storm without GPS is not called steady', async () => {
 
 test('first fixes that are 40 m low raise no trend alert', async () => {
   expect((await lookAgain({ minutes: 1, fix: { altitudeM: 1960 } })).alerts()).toEqual([]);
+});
+
+test('a known altitude 50 m above GPS raises no trend alert', async () => {
+  const app = await lookAgain({});
+
+  await app.dispatch(setKnownAltitude(2050));
+  await app.pass({ seconds: 5 });
+
+  expect(app.alerts()).toEqual([]);
 });
 
 test('a climb leaves the chart flat', async () => {

@@ -20,18 +20,22 @@ export type Trend =
   | { label: 'deteriorating' | 'steady' | 'improving'; changeHpa: number }
   | { label: 'unknown'; lacks: 'barometer' | 'fix' | 'record' | 'sameHeight' };
 
+/** A known altitude that GPS does not bear out would pass for a change of weather. */
+const isVouchedFor = ({ hasGoodFix, altitudeM, gpsAltM }: Reading) =>
+  hasGoodFix && Math.abs(altitudeM - (gpsAltM ?? altitudeM)) < LEVEL_WITHIN_M;
+
 /** The newest reading that is old enough, and whose height GPS vouched for. */
 export const findTrendStart = (history: Reading[], now: number) =>
   history.findLast(
     (reading): reading is PressureReading =>
-      now - reading.ts >= TREND_SPAN_MS && reading.hasGoodFix && hasOutdoorPressure(reading),
+      now - reading.ts >= TREND_SPAN_MS && isVouchedFor(reading) && hasOutdoorPressure(reading),
   );
 
 export function measureTrend(start: PressureReading | undefined, now: Reading | null): Trend {
   if (!hasOutdoorPressure(now)) return { label: 'unknown', lacks: 'barometer' };
   if (!start || now.ts - start.ts > LONGEST_SPAN_MS) return { label: 'unknown', lacks: 'record' };
   // Without GPS the altitude follows the pressure, and any storm would read as steady.
-  if (!now.hasGoodFix) return { label: 'unknown', lacks: 'fix' };
+  if (!isVouchedFor(now)) return { label: 'unknown', lacks: 'fix' };
 
   const heightChangeM = Math.abs(now.altitudeM - start.altitudeM);
   if (heightChangeM > COMPARABLE_WITHIN_M) return { label: 'unknown', lacks: 'sameHeight' };
@@ -46,7 +50,7 @@ export function measureTrend(start: PressureReading | undefined, now: Reading | 
 
 /** The pressures recorded near the latest height, each as it would have read at that height. */
 export function levelledPressures(history: Reading[]) {
-  const readings = history.filter(hasOutdoorPressure).filter(({ hasGoodFix }) => hasGoodFix);
+  const readings = history.filter(hasOutdoorPressure).filter(isVouchedFor);
   const hereM = readings.at(-1)?.altitudeM ?? 0;
   return readings
     .filter(({ altitudeM }) => Math.abs(altitudeM - hereM) <= COMPARABLE_WITHIN_M)

@@ -96,8 +96,9 @@ describe('having been here yesterday', () => {
   test('ascent counts from the lowest point, not each up', async () => {
     const app = await runHere();
 
-    for (const upM of [0, 200, -300, 250])
+    for (const upM of [0, 200, -300, 250]) {
       await app.pass({ minutes: 10, everyS: 5, upM, speedMs: 1 });
+    }
 
     expect(app.shown().ascentM).toBeNear(250, 10);
   });
@@ -194,6 +195,30 @@ describe('having been here yesterday', () => {
     await app.pass({ minutes: 2, pressureHpa: null });
 
     expect(app.shown().ascentM).toBeLessThan(1);
+  });
+
+  test('a mistyped altitude that is mended hours later is not ascent', async () => {
+    const app = await runHere({ locationAccess: 'refused' });
+    await app.pass({ seconds: 1 });
+    await app.dispatch(setKnownAltitude(300));
+    await app.pass({ minutes: 2 });
+
+    await glance(app, 3, 3000);
+    await app.dispatch(setKnownAltitude(3000));
+
+    expect(app.shown().ascentM).toBeLessThan(1);
+  });
+
+  test.each([
+    ['vague', { altitudeM: 2000, accuracyM: 1500 }],
+    ['275 m low', { altitudeM: 2725 }],
+  ])('without a barometer, first fixes that are %s are not ascent', async (_name, fix) => {
+    const app = await runHere({ barometerAccess: 'missing' });
+    await app.pass({ minutes: 2, fix });
+
+    await app.pass({ minutes: 5 });
+
+    expect(app.shown().ascentM).toBeLessThan(10);
   });
 
   test('a known altitude without a barometer is not ascent', async () => {

@@ -14,7 +14,7 @@ test('Low does not alert', async () => {
 
 test('Moderate alerts', async () => {
   expect((await arriveAt(3600)).alerts()).toMatchObject([
-    { type: 'altitudeRisk', message: expect.stringMatching(/^Moderate at 3,600 m/) },
+    { type: 'altitudeRisk', message: expect.stringMatching(/^Moderate at ≈3,600 m/) },
   ]);
 });
 
@@ -22,6 +22,15 @@ test('a level that the ± leaves in doubt does not alert', async () => {
   const app = await arriveAt(3505);
 
   expect([app.shown().risk, app.alerts()]).toEqual(['moderate', []]);
+});
+
+test('first fixes that are 100 m high do not alert', async () => {
+  const app = await runApp({ altitudeM: 3420 });
+  await app.dispatch(answerYesterday(null));
+
+  await app.pass({ seconds: 10, fix: { altitudeM: 3520 } });
+
+  expect(app.alerts()).toEqual([]);
 });
 
 test('an assumed ascent does not alert', async () => {

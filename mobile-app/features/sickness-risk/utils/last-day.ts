@@ -1,4 +1,4 @@
-import { type Height, isFirm, type Reading } from '@/features/altimeter';
+import { type Height, isFirm, isVague, type Reading } from '@/features/altimeter';
 import { DAY_MS, HOUR_MS, isRecent } from '@/features/shared';
 
 /** The reply to "How high were you this time yesterday?". A null altitude means "here". */
@@ -87,7 +87,10 @@ function extremesOf(records: Height[]): Height[] {
 
 /** Boils the history down to a few heights, so that no sample has to go through all of it. */
 export function summariseLastDay(history: Reading[], answer: Answer | null, now: number): LastDay {
-  const records = history.map(breathedHeight).filter((record) => record !== null);
+  const records = history
+    .map(breathedHeight)
+    .filter((record) => record !== null)
+    .filter((record) => !isVague(record));
   return {
     extremes: extremesOf(records.filter(({ ts }) => ts >= now - DAY_MS)),
     yesterday: findYesterday(records, answer, now),

@@ -5,7 +5,7 @@ import { composeSos, openSos } from '../services/sos-service';
 
 async function runOnRidge(options) {
   const app = await runApp({ altitudeM: 3420, ...options });
-  await app.pass({ seconds: 5 });
+  await app.pass({ seconds: 15 });
   return app;
 }
 

@@ -10,10 +10,11 @@ import { MOST_CONTACTS } from '../utils/contact';
 export function ContactList() {
   const dispatch = useAppDispatch();
   const contacts = useAppSelector(selectContacts);
-  if (contacts.length === 0)
+  if (contacts.length === 0) {
     return (
       <Footnote>No contacts yet. SOS opens a text message to the people you add here.</Footnote>
     );
+  }
 
   return (
     <ListGroup title={`${contacts.length} of ${MOST_CONTACTS} contacts`}>
