@@ -6,7 +6,7 @@ import { selectIsPro } from '@/features/pro';
 import { mergeRestored, MINUTE_MS, restoredAction } from '@/features/shared';
 import type { Hike } from './utils/hike';
 import { type Activity, activitySchema } from './utils/session';
-import { recentSpeedMs } from './utils/trail';
+import { recentSpeedMs } from './utils/speed';
 
 interface HikingState {
   activity: Activity;

@@ -15,8 +15,9 @@ import { averageSpeedMs, formatElapsed, type Session } from './utils/session';
 export function selectSpeedTile(state: RootState): TileText {
   const label = 'Speed';
   const speedMs = selectSpeedMs(state);
-  if (speedMs !== null)
+  if (speedMs !== null) {
     return { label, value: formatSpeed(speedMs, selectUnits(state)), caption: 'By GPS' };
+  }
   return {
     label,
     value: DASH,

@@ -21,6 +21,18 @@ describe('a long stop', () => {
     expect((await hike([walk(15, { fix: { speedMs: 0 } })])).alerts()).toEqual([]);
   });
 
+  test('is noticed through a wild fix', async () => {
+    const app = await hike([{ minutes: 6 }, { seconds: 5, fix: { lat: 47 } }, { minutes: 5 }]);
+
+    expect(app.alerts('longStop')).toHaveLength(1);
+  });
+
+  test('is not raised by a slow walker’s rest of 8 minutes', async () => {
+    const plod = walk(10, { speedMs: 0.45, fix: { accuracyM: 12 } });
+
+    expect((await hike([plod, { minutes: 8 }, plod])).alerts('longStop')).toEqual([]);
+  });
+
   test('is noticed on a resting phone that sends a fix every 4 minutes', async () => {
     expect((await hike([{ minutes: 16, everyS: 240 }])).alerts('longStop')).toHaveLength(1);
   });
@@ -39,6 +51,17 @@ describe('a slowdown', () => {
     [5.5, 1],
   ])('%d minutes after a walk of 5 makes %d alerts', async (minutes, count) => {
     expect((await hike([walk(5), { minutes }])).alerts('slowdown')).toHaveLength(count);
+  });
+
+  test('is still noticed after half an hour without GPS', async () => {
+    const app = await hike([
+      walk(15),
+      walk(30, { fix: null }),
+      walk(10),
+      walk(7, { speedMs: 0.4 }),
+    ]);
+
+    expect(app.alerts('slowdown')).toHaveLength(1);
   });
 
   test('fires once for a lunch break, and not again on setting off', async () => {

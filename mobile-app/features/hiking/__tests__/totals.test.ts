@@ -59,6 +59,23 @@ describe('distance', () => {
     expect((await hike([walk(1, { speedMs })])).shown().hike.distanceM).toBeNear(distanceM, 1);
   });
 
+  test('does not cut the corners of switchbacks', async () => {
+    // At 1 m/s: 0.4 m north and 0.92 m east or west, turning every 15 s.
+    const stages = Array.from({ length: 1000 }, (_, second) => {
+      const eastM = 0.92 * Math.abs((second % 30) - 15);
+      return {
+        seconds: 1,
+        everyS: 1,
+        speedMs: 0.4,
+        fix: { speedMs: 1, lon: 7.9811 + eastM / 76_460 },
+      };
+    });
+
+    const app = await hike(stages);
+
+    expect(app.shown().hike.distanceM).toBeNear(1000, 40);
+  });
+
   test('ignores one wild fix', async () => {
     const app = await hike([walk(5), { seconds: 5, fix: { lat: 0, lon: 0 } }, walk(5)]);
 
@@ -122,6 +139,12 @@ describe('gain', () => {
       );
     },
   );
+
+  test('without a barometer leaves out a GPS excursion of 200 m', async () => {
+    const stages = [walk(5), walk(4, { fix: { altitudeM: 1200 } }), walk(5)];
+
+    expect((await hike(stages, { barometerAccess: 'missing' })).shown().hike.gainM).toBe(0);
+  });
 
   test('goes on by GPS when the barometer stops', async () => {
     const app = await hike([walk(10, { upM: 100 }), walk(30, { upM: 300, pressureHpa: null })]);

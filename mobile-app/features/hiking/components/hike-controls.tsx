@@ -23,8 +23,9 @@ export function HikeControls({ onSaved }: HikeControlsProps) {
     setIsAsking(false);
     const session = await dispatch(stopHike());
     if (session) onSaved(session.id);
-    else
+    else {
       showToast('The hike could not be saved, so it is paused. Free some storage and stop again.');
+    }
   }
 
   if (!state) {

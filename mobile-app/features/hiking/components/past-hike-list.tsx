@@ -16,8 +16,9 @@ interface PastHikeListProps {
 export function PastHikeList({ onOpen }: PastHikeListProps) {
   const units = useAppSelector(selectUnits);
   const sessions = useLoaded(loadPastHikes);
-  if (sessions?.length === 0)
+  if (sessions?.length === 0) {
     return <Footnote>No hikes yet. A hike is kept here once you stop it.</Footnote>;
+  }
 
   return (
     <FlatList

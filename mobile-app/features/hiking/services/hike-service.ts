@@ -67,6 +67,7 @@ export const startHike = (): AppThunk<Promise<void>> => async (dispatch, getStat
       distanceM: 0,
       gainM: 0,
       elapsedMs: 0,
+      untrackedMs: 0,
     }),
   );
 };

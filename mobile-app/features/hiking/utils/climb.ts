@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Reading, readingSchema, riseBetweenM } from '@/features/altimeter';
+import { IMPOSSIBLE_JUMP_M, type Reading, readingSchema, riseBetweenM } from '@/features/altimeter';
 import { isRecent } from '@/features/shared';
 import { LONGEST_GAP_MS } from './trail';
 
@@ -23,12 +23,21 @@ type Climb = z.infer<typeof climbSchema>;
 const CLEAR_TURN_M = 6;
 const DOUBTFUL_TURN_M = 30;
 
+/** Under trees, GPS alone wanders by more than that, and its ± says so. */
+const GPS_TURN_TIMES_ERROR = 3;
+
+function leastTurnM({ source, errorM }: Reading, isAdvancing: boolean): number {
+  if (source === 'gps') return Math.max(DOUBTFUL_TURN_M, GPS_TURN_TIMES_ERROR * errorM);
+  return isAdvancing ? CLEAR_TURN_M : DOUBTFUL_TURN_M;
+}
+
 function riseSinceM(last: Climb['last'], reading: Reading): number {
   const isOtherSensor = (last.source === 'gps') !== (reading.source === 'gps');
   if (isOtherSensor || !isRecent(last.ts, reading.ts, LONGEST_GAP_MS + 1)) return 0;
 
   const isSameCalibration = last.settledTs === reading.settledTs;
-  return riseBetweenM(isSameCalibration ? last : { ...last, settledTs: null }, reading);
+  const riseM = riseBetweenM(isSameCalibration ? last : { ...last, settledTs: null }, reading);
+  return reading.source === 'gps' && Math.abs(riseM) >= IMPOSSIBLE_JUMP_M ? 0 : riseM;
 }
 
 export function followClimb(
@@ -38,7 +47,7 @@ export function followClimb(
 ): { climb: Climb; gainedM: number } {
   if (!climb) return { climb: { last: reading, pendingM: 0, isRising: false }, gainedM: 0 };
 
-  const turnM = isAdvancing && reading.source !== 'gps' ? CLEAR_TURN_M : DOUBTFUL_TURN_M;
+  const turnM = leastTurnM(reading, isAdvancing);
   const pendingM = climb.pendingM + riseSinceM(climb.last, reading);
 
   const isGain = pendingM >= (climb.isRising && isAdvancing ? 0 : turnM);

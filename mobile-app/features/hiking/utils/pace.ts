@@ -1,14 +1,8 @@
 import type { Finding } from '@/features/alerts';
 import { formatSpan, formatSpeed, type Units } from '@/features/shared';
 import { type Activity, ACTIVITY_NAMES, averageSpeedMs, type Session } from './session';
-import {
-  LONG_STOP_MS,
-  PACE_WINDOW_MS,
-  recentSpeedMs,
-  speedsByMinuteMs,
-  stoppedForMs,
-  type Trail,
-} from './trail';
+import { recentSpeedMs, speedsByMinuteMs } from './speed';
+import { LONG_STOP_MS, PACE_WINDOW_MS, stoppedForMs, type Trail } from './trail';
 
 const SLOWDOWN_SHARE = 0.5;
 const SLOWDOWN_AFTER_MS = 2 * PACE_WINDOW_MS;

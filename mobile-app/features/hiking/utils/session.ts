@@ -22,12 +22,14 @@ export const sessionSchema = z.object({
   gainM: z.number(),
   /** Without the pauses. */
   elapsedMs: z.number(),
+  /** The part of that spent in long gaps of GPS, whose distance is unknown. */
+  untrackedMs: z.number(),
 });
 
 export type Session = z.infer<typeof sessionSchema>;
 
-export const averageSpeedMs = ({ distanceM, elapsedMs }: Session) =>
-  elapsedMs > 0 ? distanceM / (elapsedMs / SECOND_MS) : null;
+export const averageSpeedMs = ({ distanceM, elapsedMs, untrackedMs }: Session) =>
+  elapsedMs > untrackedMs ? distanceM / ((elapsedMs - untrackedMs) / SECOND_MS) : null;
 
 /** As "1:05:09". */
 export function formatElapsed(elapsedMs: number): string {

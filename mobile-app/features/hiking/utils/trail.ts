@@ -9,6 +9,8 @@ export const trailSchema = z.object({
   lastFix: point,
   /** Where the last stride ended. */
   anchor: point,
+  /** How far the reported speeds say that the phone has gone since the anchor. */
+  reportedM: z.number(),
   /** The strides of the last few minutes. */
   strides: z.array(z.object({ fromTs: z.number(), toTs: z.number(), lengthM: z.number() })),
   /** When the user last moved at more than a crawl. */
@@ -25,81 +27,74 @@ export const LONG_STOP_MS = 10 * MINUTE_MS;
 /** A longer gap is unknown: neither distance nor a stop. */
 export const LONGEST_GAP_MS = 10 * MINUTE_MS;
 
-const STOPPED_MS = 0.3;
-const IMPOSSIBLE_MS = 50;
+const STOPPED_SPEED_MS = 0.3;
+const IMPOSSIBLE_SPEED_MS = 50;
 const USELESS_ACCURACY_M = 50;
 
 // A stride must be longer when the reported speed does not confirm that the phone is moving.
-const CONFIRMING_SPEED_MS = 0.5;
 const CONFIRMED_STRIDE = { leastM: 8, timesAccuracy: 1.5 };
 const UNCONFIRMED_STRIDE = { leastM: 15, timesAccuracy: 3 };
+
+/** A straight line cuts the corners of switchbacks, so reported speeds are used while they fit it. */
+const FITTING_SHARE = { least: 0.7, most: 4 };
 
 /** A watch may open with a fix that the phone took long ago, somewhere else. */
 export const isUsable = ({ accuracyM, ts }: Fix, now: number) =>
   (accuracyM ?? 0) <= USELESS_ACCURACY_M && isRecent(ts, now, GPS_QUIET_MS);
 
-function shortestStrideM({ speedMs, accuracyM }: Fix): number {
-  const isConfirmed = speedMs !== null && speedMs >= CONFIRMING_SPEED_MS;
-  const { leastM, timesAccuracy } = isConfirmed ? CONFIRMED_STRIDE : UNCONFIRMED_STRIDE;
-  return Math.max(leastM, timesAccuracy * (accuracyM ?? 0));
-}
-
-function continues({ lastFix }: Trail, fix: Fix): boolean {
-  const gapMs = fix.ts - lastFix.ts;
-  const reachM = IMPOSSIBLE_MS * (gapMs / SECOND_MS);
-  return gapMs > 0 && gapMs <= LONGEST_GAP_MS && distanceBetweenM(lastFix, fix) <= reachM;
-}
-
 export const stoppedForMs = ({ lastFix, movedTs }: Trail) => lastFix.ts - movedTs;
+
+export const isAdvancing = (trail: Trail | null, now: number) =>
+  isRecent(trail?.strides.at(-1)?.toTs, now, MINUTE_MS);
+
+const walkingSpeedMs = ({ speedMs }: Fix) =>
+  speedMs !== null && speedMs >= STOPPED_SPEED_MS ? speedMs : 0;
+
+/** 0 until the phone is clear of the anchor. */
+function strideLengthM({ anchor, reportedM }: Trail, fix: Fix): number {
+  const straightM = distanceBetweenM(anchor, fix);
+  const { leastM, timesAccuracy } = walkingSpeedMs(fix) > 0 ? CONFIRMED_STRIDE : UNCONFIRMED_STRIDE;
+  if (straightM < Math.max(leastM, timesAccuracy * (fix.accuracyM ?? 0))) return 0;
+
+  const share = reportedM / straightM;
+  return share >= FITTING_SHARE.least && share <= FITTING_SHARE.most ? reportedM : straightM;
+}
+
+function withStride(trail: Trail, lengthM: number): Trail {
+  const { anchor, lastFix, strides } = trail;
+  const isCrawl = lengthM < STOPPED_SPEED_MS * ((lastFix.ts - anchor.ts) / SECOND_MS);
+  const endsLongStop = !isCrawl && stoppedForMs(trail) >= LONG_STOP_MS;
+  const recent = strides.filter(({ toTs }) => isRecent(toTs, lastFix.ts, PACE_WINDOW_MS));
+  return {
+    lastFix,
+    anchor: lastFix,
+    reportedM: 0,
+    strides: [...recent, { fromTs: anchor.ts, toTs: lastFix.ts, lengthM }],
+    movedTs: isCrawl ? trail.movedTs : lastFix.ts,
+    setOffTs: endsLongStop ? lastFix.ts : trail.setOffTs,
+  };
+}
 
 export function extendTrail(trail: Trail | null, fix: Fix): { trail: Trail; addedM: number } {
   const { ts, lat, lon } = fix;
   const here = { ts, lat, lon };
-  if (!trail || !continues(trail, fix)) {
-    return {
-      trail: { lastFix: here, anchor: here, strides: [], movedTs: ts, setOffTs: ts },
-      addedM: 0,
-    };
+  const anchored = { lastFix: here, anchor: here, reportedM: 0 };
+
+  const gapMs = ts - (trail?.lastFix.ts ?? ts);
+  if (!trail || gapMs <= 0 || gapMs > LONGEST_GAP_MS) {
+    return { trail: { ...anchored, strides: [], movedTs: ts, setOffTs: ts }, addedM: 0 };
   }
 
-  const next = { ...trail, lastFix: here };
-  const lengthM = distanceBetweenM(trail.anchor, here);
-  if (lengthM < shortestStrideM(fix)) return { trail: next, addedM: 0 };
-
-  const stride = { fromTs: trail.anchor.ts, toTs: ts, lengthM };
-  next.anchor = here;
-  next.strides = [
-    ...trail.strides.filter(({ toTs }) => isRecent(toTs, ts, PACE_WINDOW_MS)),
-    stride,
-  ];
-
-  if (lengthM >= STOPPED_MS * ((ts - stride.fromTs) / SECOND_MS)) {
-    next.movedTs = ts;
-    if (stoppedForMs(trail) >= LONG_STOP_MS) next.setOffTs = ts;
+  const gapS = gapMs / SECOND_MS;
+  const straightM = distanceBetweenM(trail.lastFix, here);
+  if (straightM > IMPOSSIBLE_SPEED_MS * gapS) {
+    return { trail: { ...trail, ...anchored }, addedM: 0 };
   }
-  return { trail: next, addedM: lengthM };
+
+  // One speed says little of a silence, so that is bridged in a straight line.
+  const reportedM =
+    trail.reportedM + (gapMs < GPS_QUIET_MS ? walkingSpeedMs(fix) * gapS : straightM);
+  const extended = { ...trail, lastFix: here, reportedM };
+  const addedM = strideLengthM(extended, fix);
+  return { trail: addedM > 0 ? withStride(extended, addedM) : extended, addedM };
 }
-
-function speedBetweenMs({ strides }: Trail, sinceTs: number, untilTs: number): number {
-  let coveredM = 0;
-  for (const { fromTs, toTs, lengthM } of strides) {
-    const overlapMs = Math.max(0, Math.min(toTs, untilTs) - Math.max(fromTs, sinceTs));
-    coveredM += (lengthM * overlapMs) / (toTs - fromTs);
-  }
-  return coveredM / ((untilTs - sinceTs) / SECOND_MS);
-}
-
-/** The speed by distance covered, up to the last fix. Null until the trail is that long. */
-export function recentSpeedMs(trail: Trail, windowMs: number): number | null {
-  const sinceTs = trail.lastFix.ts - windowMs;
-  return trail.setOffTs > sinceTs ? null : speedBetweenMs(trail, sinceTs, trail.lastFix.ts);
-}
-
-export const speedsByMinuteMs = (trail: Trail) =>
-  Array.from({ length: PACE_WINDOW_MS / MINUTE_MS }, (_, minutesAgo) => {
-    const untilTs = trail.lastFix.ts - minutesAgo * MINUTE_MS;
-    return speedBetweenMs(trail, untilTs - MINUTE_MS, untilTs);
-  });
-
-export const isAdvancing = (trail: Trail | null, now: number) =>
-  isRecent(trail?.strides.at(-1)?.toTs, now, MINUTE_MS);

@@ -12,7 +12,8 @@ export const MIGRATIONS = [
     state TEXT NOT NULL,
     distanceM REAL NOT NULL,
     gainM REAL NOT NULL,
-    elapsedMs INTEGER NOT NULL
+    elapsedMs INTEGER NOT NULL,
+    untrackedMs INTEGER NOT NULL
   );
   CREATE INDEX sessionsByEnd ON sessions (endTs);
 
