@@ -1,6 +1,4 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
+import { startDevBackend } from '@/dev/e2e/dev-backend';
 import { getGlowForecast } from '@/features/cloud-glow/repositories/glow-api';
 import { createBackend } from '@/features/shared/adapters/backend';
 import { getWeather } from '@/features/weather/repositories/weather-api';
@@ -12,17 +10,12 @@ let server;
 let client;
 
 beforeAll(async () => {
-  server = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
-    cwd: join(__dirname, '../../server'),
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const [greeting] = await once(server.stdout, 'data');
-  client = createBackend(/http:\S+/.exec(greeting)[0]);
+  server = await startDevBackend();
+  client = createBackend(server.url);
   client.defaults.proxy = false;
 });
 
-afterAll(() => server.kill());
+afterAll(() => server.stop());
 
 test('the app reads the server’s weather', async () => {
   const snapshot = await getWeather(client, { lat: 46.5582, lon: 7.9811 }, 3420);

@@ -1,0 +1,28 @@
+import { runInThisContext } from 'node:vm';
+import { selectSession } from '@/features/hiking';
+import { selectSunTexts } from '@/features/position';
+import { hike, walk } from './hiking-app';
+
+// Jest gives each test a copy of `process`, and only the real one changes the time zone.
+const { env } = runInThisContext('process');
+const HOME_ZONE = env.TZ;
+
+afterEach(() => (env.TZ = HOME_ZONE));
+
+async function crossIntoLondonTime() {
+  const app = await hike([walk(1)]);
+  env.TZ = 'Europe/London';
+  await app.pass(walk(1));
+  return app;
+}
+
+test('sun times follow a change of time zone', async () => {
+  expect((await crossIntoLondonTime()).select(selectSunTexts)).toMatchObject({
+    sunrise: '04:38',
+    sunset: '20:13',
+  });
+});
+
+test('a hike’s time does not jump with the time zone', async () => {
+  expect((await crossIntoLondonTime()).select(selectSession).elapsedMs).toBe(120_000);
+});
