@@ -71,9 +71,9 @@ export const devAdapters: Adapters = {
         { current: view },
         { result: IS_BROWSER ? 'data-uri' : 'tmpfile' },
       );
-      if (IS_BROWSER)
+      if (IS_BROWSER) {
         Object.assign(document.createElement('a'), { href: uri, download: 'check-in.png' }).click();
-      else console.info(`The stand-in photo library left the picture at ${uri}`);
+      } else console.info(`The stand-in photo library left the picture at ${uri}`);
       return 'saved';
     },
   },

@@ -54,8 +54,9 @@ function passSecond(skippedMs: number) {
 export function runWorld() {
   const timer = setInterval(() => {
     passSecond(0);
-    for (let extra = 1; extra < FAST_CLOCK_TIMES && getWorld().isClockFast; extra++)
+    for (let extra = 1; extra < FAST_CLOCK_TIMES && getWorld().isClockFast; extra++) {
       passSecond(SECOND_MS);
+    }
   }, SECOND_MS);
   return () => clearInterval(timer);
 }
