@@ -70,6 +70,7 @@ export default defineConfig(
       'import/resolver': { typescript: { project: `${ROOT}/${APP}/tsconfig.json` } },
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'import/order': [

@@ -41,8 +41,9 @@ test('tells an unknown place from an unknown route', async () => {
 test('logs nothing for an answer, a bad request or a 404', async () => {
   const { get, logLines } = await startApp();
 
-  for (const url of ['/glow?q=Rigi', '/weather?lat=46.56', '/glow?q=Atlantis', '/Rigi', '/%zz'])
+  for (const url of ['/glow?q=Rigi', '/weather?lat=46.56', '/glow?q=Atlantis', '/Rigi', '/%zz']) {
     await get(url);
+  }
 
   assert.deepEqual(logLines, []);
 });

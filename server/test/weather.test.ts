@@ -30,8 +30,9 @@ test('has no sunrise, sunset or place name on the summer pack ice', async () => 
 test('asks for a forecast of its own at each altitude, sea level included', async () => {
   const { get, forecast } = await startApp();
 
-  for (const altitude of ['', '&altM=0', '&altM=3420'])
+  for (const altitude of ['', '&altM=0', '&altM=3420']) {
     await get(`/weather?lat=46&lon=8${altitude}`);
+  }
 
   const askedM = forecast.conditions.mock.calls.map((call) => call.arguments[0].elevationM);
   assert.deepEqual(askedM, [null, 0, 3400]);

@@ -50,8 +50,9 @@ export const runtimeSlice = createSlice({
       if (!state.faults.includes(fault)) state.faults.push(fault);
     },
     faultCleared(state, { payload: fault }: PayloadAction<Fault>) {
-      if (state.faults.includes(fault))
+      if (state.faults.includes(fault)) {
         state.faults = state.faults.filter((other) => other !== fault);
+      }
     },
   },
   selectors: {

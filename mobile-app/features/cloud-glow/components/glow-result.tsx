@@ -13,13 +13,14 @@ import { DayCard } from './day-card';
 export function GlowResult() {
   const units = useAppSelector(selectUnits);
   const last = useAppSelector(selectLastGlow);
-  if (!last)
+  if (!last) {
     return (
       <Footnote>
         Search for a place to see a week’s chances of standing above the clouds, and of a glowing
         sunrise or sunset.
       </Footnote>
     );
+  }
 
   const { destination, region, country, elevationM, fetchedAt, days } = last.forecast;
   return (

@@ -29,6 +29,7 @@ export const searchGlow =
 /** Brings the last result up to date, unless the user is waiting for another. */
 export const refreshGlow = (): AppThunk => (dispatch, getState) => {
   const last = selectLastGlow(getState());
-  if (last && selectSearch(getState())?.status !== 'searching')
+  if (last && selectSearch(getState())?.status !== 'searching') {
     void dispatch(searchGlow(last.query));
+  }
 };

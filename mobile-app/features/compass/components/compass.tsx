@@ -57,13 +57,14 @@ function LiveCompass() {
 
 export function Compass() {
   const isAvailable = useLoaded(hasCompass);
-  if (isAvailable === false)
+  if (isAvailable === false) {
     return (
       <Notice
         title="This phone has no compass"
         message="It lacks the magnetic sensor that a heading needs."
       />
     );
+  }
   return isAvailable && <LiveCompass />;
 }
 

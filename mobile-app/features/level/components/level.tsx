@@ -45,10 +45,11 @@ function LiveLevel() {
 
 export function Level() {
   const isAvailable = useLoaded(hasAccelerometer);
-  if (isAvailable === false)
+  if (isAvailable === false) {
     return (
       <Notice title="This phone has no level" message="It lacks the sensor that feels tilt." />
     );
+  }
   return isAvailable && <LiveLevel />;
 }
 

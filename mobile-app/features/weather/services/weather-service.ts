@@ -58,6 +58,7 @@ export const refreshWeatherIfNeeded = (): AppThunk => (dispatch, getState) => {
 
 export const refreshWeatherIfDue = (): AppThunk => (dispatch, getState) => {
   const state = getState();
-  if (!isRecent(state.weather.lastRequest?.ts, selectNow(state), RETRY_AFTER_MS))
+  if (!isRecent(state.weather.lastRequest?.ts, selectNow(state), RETRY_AFTER_MS)) {
     dispatch(refreshWeatherIfNeeded());
+  }
 };

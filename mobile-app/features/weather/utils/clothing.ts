@@ -25,7 +25,8 @@ export function clothingTips(
   const tips = [];
   if (feelsC !== null) tips.push(BANDS.find(({ fromC }) => feelsC >= fromC)?.tip ?? COLDEST_TIP);
   if (windMs !== null && windMs >= WINDY_MS) tips.push('It is windy: add a windproof shell.');
-  if (precipMm !== null && precipMm >= WET_MM_PER_HOUR)
+  if (precipMm !== null && precipMm >= WET_MM_PER_HOUR) {
     tips.push('Rain or snow is falling: wear waterproofs.');
+  }
   return tips;
 }

@@ -40,8 +40,9 @@ export function personalFeelsC(
 
 /** Takes the entries newest first. */
 export function describeComfortTrend(entries: ComfortEntry[]): string {
-  if (entries.length < 2 * TREND_ENTRIES)
+  if (entries.length < 2 * TREND_ENTRIES) {
     return `A trend shows after ${2 * TREND_ENTRIES} entries.`;
+  }
 
   const steps =
     meanRating(entries.slice(0, TREND_ENTRIES)) - meanRating(entries.slice(TREND_ENTRIES));

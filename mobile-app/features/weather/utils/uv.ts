@@ -16,10 +16,12 @@ export function uvCategory(uvi: number): string {
 
 function protection(uvi: number): string {
   const index = Math.round(uvi);
-  if (index >= 8)
+  if (index >= 8) {
     return 'Avoid the midday sun. You need long sleeves, a hat, sunglasses and sunscreen.';
-  if (index >= 3)
+  }
+  if (index >= 3) {
     return 'Wear a shirt, a hat, sunglasses and sunscreen, and find shade around midday.';
+  }
   return 'Away from snow, you are unlikely to need protection.';
 }
 
