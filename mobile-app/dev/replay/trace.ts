@@ -8,7 +8,7 @@ const sensed = z
   .union([z.literal('NaN').transform(Number), z.coerce.number()], 'Not a number')
   .optional();
 
-const rowSchema = z.object({
+const rowSchema = z.strictObject({
   t: z.coerce.number('Not a time in Unix seconds'),
   pressureHpa: sensed,
   lat: sensed,

@@ -38,3 +38,7 @@ test('a cell that is not a number is refused with its row', async () => {
 test('an unknown action is refused', async () => {
   await expect(replayed('t,action', '1,fly')).rejects.toThrow('Unknown action: fly');
 });
+
+test('a misspelt column is refused, not taken for a silent sensor', async () => {
+  await expect(replayed('t,pressure', '1,700')).rejects.toThrow(/"pressure"/);
+});
