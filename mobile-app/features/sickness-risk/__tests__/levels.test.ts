@@ -62,6 +62,19 @@ describe('the reason', () => {
     });
   });
 
+  test('says when a Low rests on the altitude of a week ago', async () => {
+    const app = await runAt3200();
+    await app.pass({ seconds: 5 });
+
+    await app.relaunch({ hoursLater: 7 * 24 });
+    await app.pass({ seconds: 1 });
+
+    expect(app.select(selectRiskTexts)).toMatchObject({
+      reason: 'Above 2,500 m, assuming 0 m up in 24 h',
+      restsOnAssumption: true,
+    });
+  });
+
   test.each([
     [2080, 'Up 1,120 m in 24 h'],
     [null, 'Above 2,500 m'],

@@ -7,7 +7,7 @@ import { assessRisk, rankOf, type Risk, type RiskLevel } from './risk';
 export interface Assessment extends Risk, Ascent {
   altitudeM: number;
   errorM: number;
-  /** Whether the level would be lower without the assumed altitude for yesterday. */
+  /** Whether yesterday's altitude is assumed, and the true one could change the level. */
   restsOnAssumption: boolean;
   /** The level that holds without the assumption, and at the low end of the altitude's ±. */
   sureLevel: RiskLevel;
@@ -29,6 +29,7 @@ export function assess(
 
   const { level, baseLevel, cause } = riskAt(altitudeM, ascentM);
   const known = riskAt(altitudeM, knownAscentM).level;
+  const fromSeaLevel = riskAt(altitudeM, altitudeM).level;
   const atLowEnd = riskAt(altitudeM - errorM, knownAscentM - errorM).level;
   return {
     level,
@@ -40,7 +41,7 @@ export function assess(
     knownAscentM,
     descentM,
     isAssumed,
-    restsOnAssumption: known !== level,
+    restsOnAssumption: isAssumed && known !== fromSeaLevel,
     sureLevel: rankOf(atLowEnd) < rankOf(known) ? atLowEnd : known,
   };
 }

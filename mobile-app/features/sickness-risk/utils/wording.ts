@@ -17,10 +17,15 @@ function describeCause(
   { cause, baseLevel, ascentM, knownAscentM, restsOnAssumption }: Assessment,
   units: Units,
 ) {
-  if (restsOnAssumption) return `Assumes ${formatLength(ascentM, units)} up in 24 h`;
-  if (cause === 'ascent') return `Up ${formatLength(knownAscentM, units)} in 24 h`;
+  const assumed = `${formatLength(ascentM, units)} up in 24 h`;
+  if (cause === 'ascent') {
+    return restsOnAssumption
+      ? `Assumes ${assumed}`
+      : `Up ${formatLength(knownAscentM, units)} in 24 h`;
+  }
   if (baseLevel === 'none') return `Below ${formatLength(LOW_FROM_M, units)}`;
-  return `Above ${formatLength(BAND_FLOORS_M[baseLevel], units)}`;
+  const band = `Above ${formatLength(BAND_FLOORS_M[baseLevel], units)}`;
+  return restsOnAssumption ? `${band}, assuming ${assumed}` : band;
 }
 
 export function describeReason(assessment: Assessment, units: Units): string {
