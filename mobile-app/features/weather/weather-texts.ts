@@ -35,7 +35,7 @@ const weatherTile =
     return {
       label,
       value: format(value, selectUnits(state)),
-      caption: `From ${formatAge(snapshot.fetchedAt, now)}`,
+      caption: `Updated ${formatAge(snapshot.fetchedAt, now)}`,
       isStale: isStale(snapshot, now),
     };
   };

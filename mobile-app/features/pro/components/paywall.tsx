@@ -25,7 +25,7 @@ const PROBLEMS: Record<PaywallProblem, { title: string; message: string }> = {
     message: 'Pro cannot be bought in this version of Hypso.',
   },
   storeFailed: {
-    title: 'The store did not go through',
+    title: 'The store did not answer, or refused',
     message: 'Check your connection and try again.',
   },
   notSubscribed: {

@@ -44,8 +44,8 @@ test('weather comes as soon as the connection returns', async () => {
 });
 
 test.each([
-  [2.99, { caption: 'From 2 h 59 min ago', isStale: false }],
-  [3, { caption: 'From 3 h ago', isStale: true }],
+  [2.99, { caption: 'Updated 2 h 59 min ago', isStale: false }],
+  [3, { caption: 'Updated 3 h ago', isStale: true }],
 ])('after %d h offline a tile reads %j', async (hoursLater, tile) => {
   const app = await runOnline();
   app.phone.isOnline = false;
