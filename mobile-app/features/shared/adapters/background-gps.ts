@@ -2,8 +2,8 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { type BackgroundGps, type DeviceFix, toDeviceFix } from '@/features/shared/device';
+import { createSerialQueue } from '../utils/serial-queue';
 import { log } from './log';
-import { createSerialQueue } from './serial-queue';
 
 // The system keeps the task under this name across restarts and updates.
 const TASK_NAME = 'hike-recording';

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { createSerialQueue } from './serial-queue';
+import { createSerialQueue } from '../utils/serial-queue';
 
 const TAG = 'hike';
 

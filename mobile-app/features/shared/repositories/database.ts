@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { SqlDriver, SqlValue } from '../device';
+import { createSerialQueue } from '../utils/serial-queue';
 import { MIGRATIONS } from './migrations';
 import type { Statement } from './statements';
 
@@ -48,16 +49,14 @@ async function migrate(driver: SqlDriver) {
 /** Jobs run one at a time, because a transaction takes in whatever else uses its connection. */
 export function openDatabase(driver: SqlDriver): Database {
   let isMigrated = false;
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createSerialQueue();
 
   function enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(async () => {
+    return inTurn(async () => {
       if (!isMigrated) await migrate(driver);
       isMigrated = true;
       return job();
     });
-    queue = result.catch(() => undefined);
-    return result;
   }
 
   async function runAll(statements: Statement[]) {
