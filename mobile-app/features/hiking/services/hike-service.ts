@@ -86,11 +86,10 @@ export const resumeHike = () => changeState('running');
 /** Resolves to the saved session. One that cannot be saved stays paused, so that it is not lost. */
 export const stopHike = (): AppThunk<Promise<Session | null>> => async (dispatch, getState) => {
   await dispatch(pauseHike());
-  const session = selectSession(getState());
-  if (!session) return null;
-
-  const ended: Session = { ...session, state: 'ended', endTs: selectNow(getState()) };
   const paused = selectHike(getState());
+  if (!paused) return null;
+
+  const ended: Session = { ...paused.session, state: 'ended', endTs: selectNow(getState()) };
   // Cleared first, or a reading stored meanwhile would write the paused session over this one.
   dispatch(hikeChanged(null));
   if (await dispatch(save(writeSession(ended)))) return ended;

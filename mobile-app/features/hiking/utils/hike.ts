@@ -3,7 +3,7 @@ import { isVague, type Reading } from '@/features/altimeter';
 import type { Fix } from '@/features/shared';
 import { climbSchema, followClimb } from './climb';
 import type { Session } from './session';
-import { extendTrail, isAdvancing, isUsable, LONGEST_GAP_MS, trailSchema } from './trail';
+import { extendTrail, isAdvancing, isUsable, trailSchema } from './trail';
 
 /** The working state behind a session's totals. A pause starts it afresh. */
 export const progressSchema = z.object({
@@ -35,12 +35,10 @@ export function advanceHike(
   session.elapsedMs += Math.max(0, now - hike.progress.countedToTs);
 
   if (fix && isUsable(fix, now)) {
-    const gapMs = fix.ts - (progress.trail?.lastFix.ts ?? fix.ts);
-    if (gapMs > LONGEST_GAP_MS) session.untrackedMs += gapMs;
-
-    const { trail, addedM } = extendTrail(progress.trail, fix);
+    const { trail, addedM, untrackedMs = 0 } = extendTrail(progress.trail, fix);
     progress.trail = trail;
     session.distanceM += addedM;
+    session.untrackedMs += untrackedMs;
   }
   if (reading && !isVague(reading)) {
     const { climb, gainedM } = followClimb(

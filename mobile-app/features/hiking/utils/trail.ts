@@ -75,14 +75,22 @@ function withStride(trail: Trail, lengthM: number): Trail {
   };
 }
 
-export function extendTrail(trail: Trail | null, fix: Fix): { trail: Trail; addedM: number } {
+interface Extension {
+  trail: Trail;
+  addedM: number;
+  /** The length of a gap that was too long to bridge. */
+  untrackedMs?: number;
+}
+
+export function extendTrail(trail: Trail | null, fix: Fix): Extension {
   const { ts, lat, lon } = fix;
   const here = { ts, lat, lon };
   const anchored = { lastFix: here, anchor: here, reportedM: 0 };
 
   const gapMs = ts - (trail?.lastFix.ts ?? ts);
   if (!trail || gapMs <= 0 || gapMs > LONGEST_GAP_MS) {
-    return { trail: { ...anchored, strides: [], movedTs: ts, setOffTs: ts }, addedM: 0 };
+    const fresh = { ...anchored, strides: [], movedTs: ts, setOffTs: ts };
+    return { trail: fresh, addedM: 0, untrackedMs: Math.max(0, gapMs) };
   }
 
   const gapS = gapMs / SECOND_MS;
