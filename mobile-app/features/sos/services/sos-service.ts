@@ -22,22 +22,24 @@ export const composeSos =
     });
   };
 
+/** Resolves to whether the composer opened. */
+const openSmsToContacts =
+  (text: string): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { messaging }) => {
+    const phones = selectContacts(getState()).map(({ phone }) => phone);
+    if (!selectIsPro(getState()) || phones.length === 0) return false;
+
+    const canSendSms = await messaging.canSendSms().catch(() => false);
+    if (!canSendSms) return false;
+    return dispatch(
+      attempt('open the SMS composer', () => messaging.openSmsComposer(phones, text)),
+    );
+  };
+
 /** Opens the SMS composer or, failing that, the share sheet. Resolves to whether either opened. */
 export const openSos =
   (text: string): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { messaging }) => {
-    const phones = selectIsPro(getState())
-      ? selectContacts(getState()).map(({ phone }) => phone)
-      : [];
-    const canText = phones.length > 0 && (await messaging.canSendSms().catch(() => false));
-
-    if (
-      canText &&
-      (await dispatch(
-        attempt('open the SMS composer', () => messaging.openSmsComposer(phones, text)),
-      ))
-    ) {
-      return true;
-    }
+  async (dispatch, _getState, { messaging }) => {
+    if (await dispatch(openSmsToContacts(text))) return true;
     return dispatch(attempt('open the share sheet', () => messaging.openShareSheet(text)));
   };
