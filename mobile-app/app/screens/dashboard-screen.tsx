@@ -21,7 +21,7 @@ import { RiskCard } from '@/features/sickness-risk/components/risk-card';
 import { SosButton } from '@/features/sos/components/sos-button';
 import { selectFeelsLikeTile, selectUvTile } from '@/features/weather';
 import { PlaceName } from '@/features/weather/components/place-name';
-import { askForBarometer, enableLocation } from '../services/sensors';
+import { askForBarometer, enableLocation } from '../services/permissions';
 
 const SLOT_TILES = {
   pressure: selectPressureTile,

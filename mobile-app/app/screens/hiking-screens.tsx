@@ -17,7 +17,7 @@ import { Screen } from '@/features/shared/components/screen';
 import { useAppNavigation } from '@/features/shared/hooks/use-app-navigation';
 import { useAppDispatch } from '@/features/shared/hooks/use-store';
 import { SosButton } from '@/features/sos/components/sos-button';
-import { enableLocation } from '../services/sensors';
+import { enableLocation } from '../services/permissions';
 
 export function HikingScreen() {
   const dispatch = useAppDispatch();

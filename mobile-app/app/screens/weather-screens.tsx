@@ -1,4 +1,5 @@
-import { PressureChart, TrendOutlook } from '@/features/pressure/components/trend-view';
+import { PressureChart } from '@/features/pressure/components/pressure-chart';
+import { TrendOutlook } from '@/features/pressure/components/trend-outlook';
 import { ProOnly } from '@/features/pro/components/pro-only';
 import { DataCredits } from '@/features/shared/components/data-credits';
 import { Screen } from '@/features/shared/components/screen';

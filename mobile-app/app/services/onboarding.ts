@@ -1,7 +1,7 @@
 import { settingsChanged } from '@/features/settings';
 import { attempt } from '@/features/shared';
 import type { AppThunk } from '../store-types';
-import { askForBarometer, askForLocation } from './sensors';
+import { askForBarometer, askForLocation } from './permissions';
 
 /** One prompt at a time. The app opens whatever the answers are. */
 export const finishOnboarding = (): AppThunk<Promise<void>> => async (dispatch) => {

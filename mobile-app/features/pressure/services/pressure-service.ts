@@ -4,7 +4,7 @@ import { selectIsPro } from '@/features/pro';
 import { selectUnits } from '@/features/settings';
 import { selectPressureJump, selectTrend } from '../pressure-selectors';
 import { describeJump } from '../utils/pressure-jump';
-import { describeTrend } from '../utils/trend';
+import { describeTrend } from '../utils/trend-wording';
 
 export const watchPressureJump = (): AppThunk => (dispatch, getState) => {
   const jump = selectPressureJump(getState());

@@ -1,7 +1,6 @@
 import { isFirm, pressureMovedHpa, type Reading } from '@/features/altimeter';
-import { formatLength, HOUR_MS, type Units } from '@/features/shared';
+import { HOUR_MS } from '@/features/shared';
 import {
-  describeChange,
   hasOutdoorPressure,
   LEVEL_WITHIN_M,
   type PressureReading,
@@ -9,7 +8,6 @@ import {
 } from './weather-change';
 
 const TREND_HPA = 3;
-const NOISE_HPA = 0.5;
 const TREND_SPAN_MS = 3 * HOUR_MS;
 const LONGEST_SPAN_MS = 12 * HOUR_MS;
 
@@ -58,33 +56,4 @@ export function levelledPressures(history: Reading[]) {
       ts,
       pressureHpa: pressureMovedHpa(pressureHpa, altitudeM, hereM),
     }));
-}
-
-export const TREND_NAMES = {
-  deteriorating: 'Deteriorating',
-  steady: 'Steady',
-  improving: 'Improving',
-  unknown: 'Not known',
-};
-
-const OUTLOOKS = {
-  deteriorating: 'Wind, cloud and rain or snow are more likely.',
-  steady: 'That points to no big change, though a local storm can come without one.',
-  improving: 'Clearer weather is more likely, and it may be windy at first.',
-};
-
-export function describeTrend(trend: Trend, units: Units): string {
-  if (trend.label === 'unknown') {
-    const reasons = {
-      barometer: 'The barometer is giving no outdoor pressure.',
-      record:
-        'It takes a reading with a good GPS fix from 3 to 12 h ago. Open Hypso outdoors now and then.',
-      fix: 'It takes a few minutes of good GPS to tell the weather from a change of height.',
-      sameHeight: `Your height has changed by over ${formatLength(COMPARABLE_WITHIN_M, units)}, which hides the weather’s share.`,
-    };
-    return reasons[trend.lacks];
-  }
-  const change =
-    Math.abs(trend.changeHpa) < NOISE_HPA ? 'hardly moved' : describeChange(trend.changeHpa, units);
-  return `Pressure ${change} in 3 h. ${OUTLOOKS[trend.label]}`;
 }
