@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
 import { HypsoApp } from '@/app/hypso-app';
 import { startApp } from '@/app/start-app';
-import { expoGoAdapters } from '@/features/shared/adapters';
+import { coreAdapters } from '@/features/shared/adapters';
 import { createBackend } from '@/features/shared/adapters/backend';
 import { backgroundGps } from '@/features/shared/adapters/background-gps';
 import { billing } from '@/features/shared/adapters/billing';
@@ -14,7 +14,7 @@ import { photoLibrary } from '@/features/shared/adapters/photo-library';
 void SplashScreen.preventAutoHideAsync();
 
 const { store } = startApp({
-  ...expoGoAdapters,
+  ...coreAdapters,
   backgroundGps,
   billing,
   notifier,

@@ -1,5 +1,5 @@
 import type { Adapters } from '@/features/shared';
-import { expoGoAdapters } from '@/features/shared/adapters';
+import { coreAdapters } from '@/features/shared/adapters';
 import { createBackend } from '@/features/shared/adapters/backend';
 import { showToast } from '@/features/shared/components/toast';
 import type { AxiosResponse } from 'axios';
@@ -32,7 +32,7 @@ function createDevBackend() {
 }
 
 export const fakeBilling = createFakeBilling(
-  expoGoAdapters.keyValue,
+  coreAdapters.keyValue,
   switchableSensors.clock,
   () => getWorld().isOnline && !getWorld().isStoreFailing,
 );
@@ -45,7 +45,7 @@ const browserStandIns: Partial<Adapters> = {
     openShareSheet: () => announce('Stand-in share sheet'),
   },
   system: {
-    ...expoGoAdapters.system,
+    ...coreAdapters.system,
     setScreenKeptOn: done,
     openAppSettings: () => announce('Change permissions in the simulator panel.'),
     openLocationSettings: () => announce('Switch location on in the simulator panel.'),
@@ -53,7 +53,7 @@ const browserStandIns: Partial<Adapters> = {
 };
 
 export const devAdapters: Adapters = {
-  ...expoGoAdapters,
+  ...coreAdapters,
   ...switchableSensors,
   backend: createDevBackend(),
   billing: fakeBilling,

@@ -9,7 +9,7 @@ export async function hike(stages, options) {
   return app;
 }
 
-export const walk = (minutes, more) => ({ minutes, everyS: 5, speedMs: 1.2, ...more });
+export const walk = (minutes, more) => ({ minutes, everyS: 5, speedMps: 1.2, ...more });
 
 /** Each unbroken stretch of fixes ends with up to one stride that is not yet counted. */
 export const STRIDE_M = 18.1;

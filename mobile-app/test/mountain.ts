@@ -21,9 +21,9 @@ export function createMountain({
       );
     },
 
-    fix(ts, speedMs) {
+    fix(ts, speedMps) {
       const place = { lat: this.lat, lon: this.lon, altitudeM: this.altitudeM };
-      return { ts, ...place, accuracyM: 8, altitudeAccuracyM: 4, speedMs, datum: 'seaLevel' };
+      return { ts, ...place, accuracyM: 8, altitudeAccuracyM: 4, speedMps, datum: 'seaLevel' };
     },
 
     move({ alongM = 0, upM = 0, weatherHpa = 0 }) {

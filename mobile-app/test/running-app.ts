@@ -61,7 +61,7 @@ export async function runApp({
       seconds = 60 * minutes,
       everyS = 1,
       upM = 0,
-      speedMs = 0,
+      speedMps = 0,
       weatherHpa = 0,
       fix,
       pressureHpa,
@@ -70,14 +70,14 @@ export async function runApp({
       for (let step = 0; step < steps; step++) {
         phone.now += everyS * 1000;
         mountain.move({
-          alongM: speedMs * everyS,
+          alongM: speedMps * everyS,
           upM: upM / steps,
           weatherHpa: weatherHpa / steps,
         });
         sense(
           phone,
           pressureHpa === null ? undefined : (pressureHpa ?? mountain.pressureHpa()),
-          fix === null ? undefined : { ...mountain.fix(phone.now, speedMs), ...fix },
+          fix === null ? undefined : { ...mountain.fix(phone.now, speedMps), ...fix },
         );
       }
       await pendingWork();

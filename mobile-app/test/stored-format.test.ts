@@ -1,7 +1,7 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openSqlDriver } from '@/dev/headless/sql-driver';
-import { loadHikeSummary, loadPastHikes, selectSession } from '@/features/hiking';
+import { loadHikeSummary, loadPastHikes, selectHike } from '@/features/hiking';
 import { selectFaults } from '@/features/shared';
 import keyValues from './fixtures/format-1/key-values.json';
 import { runApp, START_TS } from './running-app';
@@ -48,7 +48,7 @@ describe('what format 1 stored', () => {
   });
 
   test('resumes the running hike', () => {
-    expect(app.select(selectSession)).toMatchObject({
+    expect(app.select(selectHike)).toMatchObject({
       state: 'running',
       activity: 'trekking',
       elapsedMs: 30_000,

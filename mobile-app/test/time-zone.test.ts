@@ -1,5 +1,5 @@
 import { runInThisContext } from 'node:vm';
-import { selectSession } from '@/features/hiking';
+import { selectHike } from '@/features/hiking';
 import { selectSunTexts } from '@/features/position';
 import { hike, walk } from './hiking-app';
 
@@ -24,5 +24,5 @@ test('sun times follow a change of time zone', async () => {
 });
 
 test('a hike’s time does not jump with the time zone', async () => {
-  expect((await crossIntoLondonTime()).select(selectSession).elapsedMs).toBe(120_000);
+  expect((await crossIntoLondonTime()).select(selectHike).elapsedMs).toBe(120_000);
 });

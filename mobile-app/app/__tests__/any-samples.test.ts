@@ -15,7 +15,7 @@ const fix = record({
   accuracyM: sensed(1, 20),
   altitudeM: mostly(sensed(2900, 3100), constantFrom(null, 11_000)),
   altitudeAccuracyM: sensed(1, 30),
-  speedMs: sensed(0.1, 90),
+  speedMps: sensed(0.1, 90),
   datum: constantFrom('seaLevel', 'ellipsoid'),
 });
 

@@ -1,12 +1,12 @@
 import { selectOxygenTile } from '@/features/altimeter';
 import { selectIsPro } from '@/features/pro';
-import { AltitudeProfileForm } from '@/features/settings/components/altitude-profile-form';
 import { Footnote } from '@/features/shared/components/footnote';
 import { Row } from '@/features/shared/components/row';
 import { Screen } from '@/features/shared/components/screen';
 import { LiveTile } from '@/features/shared/components/tile';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
 import { selectAscentTile } from '@/features/sickness-risk';
+import { AltitudeProfileForm } from '@/features/sickness-risk/components/altitude-profile-form';
 import { Guidance } from '@/features/sickness-risk/components/guidance';
 import { RecordChart } from '@/features/sickness-risk/components/record-chart';
 import { RiskScale } from '@/features/sickness-risk/components/risk-scale';

@@ -1,12 +1,12 @@
 import { Paywall } from '@/features/pro/components/paywall';
 import { ProEndingNotice } from '@/features/pro/components/pro-ending-notice';
 import { ProOnly } from '@/features/pro/components/pro-only';
-import { AltitudeProfileForm } from '@/features/settings/components/altitude-profile-form';
 import { SkinTypeChoices } from '@/features/settings/components/skin-type-choices';
 import { ThemeChoices } from '@/features/settings/components/theme-choices';
 import { ToleranceChoices } from '@/features/settings/components/tolerance-choices';
 import { FaultNotices } from '@/features/shared/components/fault-notices';
 import { Screen } from '@/features/shared/components/screen';
+import { AltitudeProfileForm } from '@/features/sickness-risk/components/altitude-profile-form';
 import { ContactForm } from '@/features/sos/components/contact-form';
 import { ContactList } from '@/features/sos/components/contact-list';
 import { SosNoteForm } from '@/features/sos/components/sos-note-form';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import type { PlainRoute } from '@/config/routes';
 import { SPACE } from '@/constants/layout';
-import { selectSession } from '@/features/hiking';
+import { selectHike } from '@/features/hiking';
 import { selectIsPro } from '@/features/pro';
 import { Panel } from '@/features/shared/components/panel';
 import { Row } from '@/features/shared/components/row';
@@ -47,7 +47,7 @@ function Tool({ title, caption, icon, route }: ToolProps) {
 
 export function ToolsScreen() {
   const isPro = useAppSelector(selectIsPro);
-  const hikeState = useAppSelector((state) => selectSession(state)?.state ?? 'ended');
+  const hikeState = useAppSelector((state) => selectHike(state)?.state ?? 'ended');
   return (
     <Screen isTab title="Tools" actions={<SosButton />}>
       <Row>

@@ -1,8 +1,8 @@
 import { PressureChart } from '@/features/pressure/components/pressure-chart';
 import { TrendOutlook } from '@/features/pressure/components/trend-outlook';
 import { ProOnly } from '@/features/pro/components/pro-only';
-import { DataCredits } from '@/features/shared/components/data-credits';
 import { Screen } from '@/features/shared/components/screen';
+import { DataCredits } from '@/features/weather/components/data-credits';
 import { WeatherTiles } from '@/features/weather/components/weather-tiles';
 import { WeatherTips } from '@/features/weather/components/weather-tips';
 

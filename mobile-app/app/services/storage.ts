@@ -13,7 +13,7 @@ import {
   restoreHike,
   savedHiking,
   selectIsRecording,
-  selectSession,
+  selectHike,
   writeHike,
 } from '@/features/hiking';
 import { restoreLastFix, writeLastFix } from '@/features/position';
@@ -74,7 +74,7 @@ export const storeReading = (): AppThunk<Promise<void>> => async (dispatch, getS
   ];
 
   const reading = selectReading(state);
-  const session = selectIsRecording(state) ? selectSession(state) : null;
+  const session = selectIsRecording(state) ? selectHike(state) : null;
   if (reading) statements.push(dispatch(recordReading(reading, session?.id ?? null)));
 
   dispatch(stateStored());

@@ -1,6 +1,6 @@
 import type { RootState } from '@/app/store-types';
 import { selectAltitude, selectOxygen, selectPressure } from '@/features/altimeter';
-import { selectSession } from '@/features/hiking';
+import { selectHike } from '@/features/hiking';
 import { formatDms, selectFix, selectSunToday } from '@/features/position';
 import { selectAssessment } from '@/features/sickness-risk';
 
@@ -12,7 +12,7 @@ export function selectShown(state: RootState) {
   const risk = selectAssessment(state);
   const fix = selectFix(state);
   const sun = selectSunToday(state);
-  const session = selectSession(state);
+  const session = selectHike(state);
   return {
     altitudeM: altitude?.altitudeM ?? null,
     errorM: altitude?.errorM ?? null,

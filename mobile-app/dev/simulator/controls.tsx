@@ -95,8 +95,8 @@ export function Controls({ store, onReset }: ControlsProps) {
         />
         <NumberField
           label="Speed, m/s"
-          value={world.speedMs}
-          onChange={(speedMs) => change({ speedMs })}
+          value={world.speedMps}
+          onChange={(speedMps) => change({ speedMps })}
         />
         <NumberField
           label="Heading, °"
@@ -109,7 +109,7 @@ export function Controls({ store, onReset }: ControlsProps) {
         {chip('Play a climb', world.isClimbing, {
           isClimbing,
           isClockFast: isClimbing,
-          speedMs: isClimbing ? 0.9 : 0,
+          speedMps: isClimbing ? 0.9 : 0,
         })}
         {toggle('Fast clock', 'isClockFast')}
         {toggle('Storm coming', 'isStormComing')}

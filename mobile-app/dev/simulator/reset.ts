@@ -1,8 +1,8 @@
-import { expoGoAdapters } from '@/features/shared/adapters';
+import { coreAdapters } from '@/features/shared/adapters';
 import { reloadAppAsync } from 'expo';
 
 export async function resetToFreshInstall() {
-  const { sql, keyValue } = expoGoAdapters;
+  const { sql, keyValue } = coreAdapters;
   const tables = (await sql.all("SELECT name FROM sqlite_schema WHERE type = 'table'", [])) as {
     name: string;
   }[];

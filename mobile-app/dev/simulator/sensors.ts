@@ -7,12 +7,12 @@ import {
   type Vector,
   type VectorSensor,
 } from '@/features/shared';
-import { expoGoAdapters as real } from '@/features/shared/adapters';
+import { coreAdapters as real } from '@/features/shared/adapters';
 import { changeWorld, getWorld, IS_BROWSER } from './world';
 
 const METRES_PER_DEGREE = 111_195;
 const FAST_CLOCK_TIMES = 30;
-const CLIMB_MS = 400 / 3600;
+const CLIMB_MPS = 400 / 3600;
 const STORM_HPA_PER_S = -4 / 3600;
 const DECLINATION_DEG = 3;
 
@@ -30,19 +30,19 @@ function passSecond(skippedMs: number) {
   const before = getWorld();
   changeWorld({
     clockAheadMs: before.clockAheadMs + skippedMs,
-    lat: before.lat + before.speedMs / METRES_PER_DEGREE,
-    altitudeM: before.altitudeM + (before.isClimbing ? CLIMB_MS : 0),
+    lat: before.lat + before.speedMps / METRES_PER_DEGREE,
+    altitudeM: before.altitudeM + (before.isClimbing ? CLIMB_MPS : 0),
     weatherHpa: before.weatherHpa + (before.isStormComing ? STORM_HPA_PER_S : 0),
   });
 
   listeners.tick?.();
   if (!isSimulated()) return;
 
-  const { lat, lon, altitudeM, speedMs, weatherHpa, hasGps, locationAccess } = getWorld();
+  const { lat, lon, altitudeM, speedMps, weatherHpa, hasGps, locationAccess } = getWorld();
   listeners.pressure?.(standardPressureHpa(altitudeM) + weatherHpa + noise(0.01));
   if (!hasGps) return;
 
-  const fix = { ts: now(), lat, lon, speedMs, datum: 'seaLevel' } as const;
+  const fix = { ts: now(), lat, lon, speedMps, datum: 'seaLevel' } as const;
   listeners.fix?.(
     locationAccess === 'approximate'
       ? { ...fix, accuracyM: 2000, altitudeM: null, altitudeAccuracyM: null }

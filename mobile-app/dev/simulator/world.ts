@@ -1,5 +1,5 @@
 import type { BarometerAccess, LocationAccess } from '@/features/shared';
-import { expoGoAdapters } from '@/features/shared/adapters';
+import { coreAdapters } from '@/features/shared/adapters';
 import { configureStore, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
@@ -12,7 +12,7 @@ const FRESH_WORLD = {
   lat: 46.5582,
   lon: 7.9811,
   altitudeM: 3420,
-  speedMs: 0,
+  speedMps: 0,
   headingDeg: 42,
   /** What the weather adds to the pressure. */
   weatherHpa: 0,
@@ -47,12 +47,12 @@ export const getWorld = () => store.getState();
 
 export function changeWorld(change: Partial<World>) {
   store.dispatch(actions.changed(change));
-  void expoGoAdapters.keyValue.setItem(KEY, JSON.stringify(getWorld()));
+  void coreAdapters.keyValue.setItem(KEY, JSON.stringify(getWorld()));
 }
 
 /** The world outlasts a reload, as a real one would. */
 export async function restoreWorld() {
-  const json = await expoGoAdapters.keyValue.getItem(KEY);
+  const json = await coreAdapters.keyValue.getItem(KEY);
   if (json !== null) changeWorld(JSON.parse(json) as Partial<World>);
 }
 

@@ -1,4 +1,10 @@
-import { type Billing, type Clock, DAY_MS, type KeyValueStore, type Plan } from '@/features/shared';
+import {
+  type Billing,
+  type Clock,
+  DAY_MS,
+  type KeyValueStorage,
+  type Plan,
+} from '@/features/shared';
 
 const PLANS: Plan[] = [
   { id: 'pro.yearly', period: 'year', price: '$19.99' },
@@ -11,7 +17,7 @@ const EXPIRY_KEY = 'dev.subscriptionExpiresAt';
 
 /** An app store that takes no money. Like a real one, it remembers a purchase after a restart. */
 export function createFakeBilling(
-  keyValue: KeyValueStore,
+  keyValue: KeyValueStorage,
   clock: Clock,
   isReachable: () => boolean,
 ) {

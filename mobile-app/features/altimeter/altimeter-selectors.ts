@@ -48,7 +48,7 @@ export const selectReading = createAppSelector(
       lon: fix?.lon ?? null,
       accuracyM: fix?.accuracyM ?? null,
       gpsAltM: fix?.altitudeM ?? null,
-      speedMs: fix?.speedMs ?? null,
+      speedMs: fix?.speedMps ?? null,
       pressureHpa: pressure?.pressureHpa ?? null,
       baroAltM: altitude.baroAltM,
       altitudeM: altitude.altitudeM,

@@ -8,4 +8,5 @@ export { loadRecentReadings, recordReading, restoreHistory } from './services/hi
 export type { Altitude } from './utils/altitude';
 export * from './utils/atmosphere';
 export * from './utils/format-altitude';
+export * from './utils/parse-altitude';
 export * from './utils/reading';

@@ -6,7 +6,7 @@ import { selectIsPro } from '@/features/pro';
 import { mergeRestored, MINUTE_MS, restoredAction } from '@/features/shared';
 import type { Hike } from './utils/hike';
 import { type Activity, activitySchema } from './utils/session';
-import { recentSpeedMs } from './utils/speed';
+import { recentSpeedMps } from './utils/speed';
 
 interface HikingState {
   activity: Activity;
@@ -38,19 +38,19 @@ export const savedHiking = {
 
 export const { activityChosen, hikeChanged } = hikingSlice.actions;
 
-export const selectHike = (state: RootState) => state.hiking.hike;
+export const selectOpenHike = (state: RootState) => state.hiking.hike;
 
-export const selectSession = (state: RootState) => selectHike(state)?.session ?? null;
+export const selectHike = (state: RootState) => selectOpenHike(state)?.session ?? null;
 
-export const selectIsRecording = (state: RootState) => selectSession(state)?.state === 'running';
+export const selectIsRecording = (state: RootState) => selectHike(state)?.state === 'running';
 
 export const selectActivity = (state: RootState) =>
   selectIsPro(state) ? state.hiking.activity : initialState.activity;
 
 /** Some phones report a speed of 0 while they move. On a hike, the distance covered stands in. */
-export function selectSpeedMs(state: RootState): number | null {
+export function selectSpeedMps(state: RootState): number | null {
   const fix = selectLiveFix(state);
-  const trail = selectHike(state)?.progress.trail;
-  if (!fix || fix.speedMs || !trail) return fix?.speedMs ?? null;
-  return recentSpeedMs(trail, MINUTE_MS) ?? fix.speedMs;
+  const trail = selectOpenHike(state)?.progress.trail;
+  if (!fix || fix.speedMps || !trail) return fix?.speedMps ?? null;
+  return recentSpeedMps(trail, MINUTE_MS) ?? fix.speedMps;
 }

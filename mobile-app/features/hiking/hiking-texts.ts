@@ -9,14 +9,14 @@ import {
   type TileText,
   type Units,
 } from '@/features/shared';
-import { selectSpeedMs } from './hiking-slice';
-import { averageSpeedMs, formatElapsed, type Session } from './utils/session';
+import { selectSpeedMps } from './hiking-slice';
+import { averageSpeedMps, formatElapsed, type Session } from './utils/session';
 
 export function selectSpeedTile(state: RootState): TileText {
   const label = 'Speed';
-  const speedMs = selectSpeedMs(state);
-  if (speedMs !== null) {
-    return { label, value: formatSpeed(speedMs, selectUnits(state)), caption: 'By GPS' };
+  const speedMps = selectSpeedMps(state);
+  if (speedMps !== null) {
+    return { label, value: formatSpeed(speedMps, selectUnits(state)), caption: 'By GPS' };
   }
   return {
     label,
@@ -26,8 +26,8 @@ export function selectSpeedTile(state: RootState): TileText {
 }
 
 function formatAverage(session: Session, units: Units) {
-  const speedMs = averageSpeedMs(session);
-  return speedMs === null ? DASH : formatSpeed(speedMs, units);
+  const speedMps = averageSpeedMps(session);
+  return speedMps === null ? DASH : formatSpeed(speedMps, units);
 }
 
 /** What a running hike and a summary both show. */

@@ -1,4 +1,4 @@
-export { hikingSlice, savedHiking, selectIsRecording, selectSession } from './hiking-slice';
+export { hikingSlice, savedHiking, selectIsRecording, selectHike } from './hiking-slice';
 export { selectSpeedTile } from './hiking-texts';
 export * from './services/hike-service';
 export * from './services/pace-service';

@@ -10,7 +10,6 @@ export * from './services/motion-service';
 export * from './services/saved-slices';
 export * from './services/system-service';
 export * from './utils/numbers';
-export * from './utils/parse-altitude';
 export type * from './utils/parsed';
 export * from './utils/plain-digits';
 export * from './utils/tile-text';

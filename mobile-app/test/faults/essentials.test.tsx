@@ -57,7 +57,7 @@ describe.each(FAULTS)('with $name', ({ cause, told }) => {
   });
 
   test('the altitude goes on', async () => {
-    await settle(() => app.pass({ minutes: 2, upM: 55, speedMs: 3 }));
+    await settle(() => app.pass({ minutes: 2, upM: 55, speedMps: 3 }));
 
     expect(screen.getByLabelText(/^Altitude ≈?1,05\d m$/)).toBeVisible();
   });

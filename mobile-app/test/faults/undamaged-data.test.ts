@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { openSqlDriver } from '@/dev/headless/sql-driver';
-import { selectSession, startHike, stopHike } from '@/features/hiking';
+import { selectHike, startHike, stopHike } from '@/features/hiking';
 import { selectSosNote, selectUnits, settingsChanged } from '@/features/settings';
 import { selectFaults } from '@/features/shared';
 import { addContact } from '@/features/sos/services/contact-service';
@@ -28,7 +28,7 @@ describe('undamaged data', () => {
 
     await app.dispatch(stopHike());
 
-    expect(app.select(selectSession)).toMatchObject({ state: 'paused', elapsedMs: 60_000 });
+    expect(app.select(selectHike)).toMatchObject({ state: 'paused', elapsedMs: 60_000 });
   });
 
   test('a damaged database file is left as it is', async () => {
@@ -78,7 +78,7 @@ describe('undamaged data', () => {
     app.phone.now -= 86_400_000;
     await app.pass(walk(5));
 
-    expect(app.select(selectSession)).toMatchObject({ elapsedMs: 595_000, gainM: 0 });
+    expect(app.select(selectHike)).toMatchObject({ elapsedMs: 595_000, gainM: 0 });
     expect(app.shown().hike.distanceM).toBeNear(720, 2 * STRIDE_M);
   });
 });

@@ -5,7 +5,7 @@ describe('Hiking', () => {
   async function finishHike() {
     const app = await openApp();
     await go('Tools', 'Hiking', 'Start');
-    await settle(() => app.pass({ minutes: 10, everyS: 5, speedMs: 2.5, upM: 60 }));
+    await settle(() => app.pass({ minutes: 10, everyS: 5, speedMps: 2.5, upM: 60 }));
     await go('Stop', 'Stop and save');
     return app;
   }

@@ -94,7 +94,7 @@ describe('with no barometer', () => {
   test('the altitude keeps up with a fast descent', async () => {
     const app = await runAt3000();
 
-    await app.pass({ seconds: 60, upM: -240, speedMs: 12 });
+    await app.pass({ seconds: 60, upM: -240, speedMps: 12 });
 
     expect(app.shown().altitudeM).toBeNear(2760, 10);
   });

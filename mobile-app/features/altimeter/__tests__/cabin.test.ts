@@ -1,6 +1,6 @@
 import { runApp } from '@/test/running-app';
 
-const CRUISE = { seconds: 30, speedMs: 240, pressureHpa: 780 };
+const CRUISE = { seconds: 30, speedMps: 240, pressureHpa: 780 };
 
 async function fly(phone) {
   const app = await runApp({ altitudeM: 11_000, ...phone });
@@ -9,8 +9,8 @@ async function fly(phone) {
 }
 
 test.each([
-  [{ speedMs: 70 }, 'calibrated'],
-  [{ speedMs: 71 }, 'gps'],
+  [{ speedMps: 70 }, 'calibrated'],
+  [{ speedMps: 71 }, 'gps'],
   [{ altitudeM: 1995 }, 'calibrated'],
   [{ altitudeM: 2005 }, 'gps'],
 ])('at a pressure altitude of 1,000 m, a fix with %j makes the source %s', async (fix, source) => {

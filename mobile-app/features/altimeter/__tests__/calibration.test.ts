@@ -26,9 +26,9 @@ test('good fixes find the pressure at sea level', async () => {
 
 test('a climb in warm air teaches the stretch, which then holds without GPS', async () => {
   const app = await runApp({ altitudeM: 1000, warmerC: 15 });
-  await app.pass({ minutes: 30, everyS: 5, upM: 600, speedMs: 1 });
+  await app.pass({ minutes: 30, everyS: 5, upM: 600, speedMps: 1 });
 
-  await app.pass({ minutes: 30, everyS: 5, upM: 600, speedMs: 1, fix: null });
+  await app.pass({ minutes: 30, everyS: 5, upM: 600, speedMps: 1, fix: null });
 
   expect(app.shown().altitudeM).toBeNear(2200, 5);
 });

@@ -40,7 +40,7 @@ test.each([
 ])('after a climb of %d m the altitude is %d m', async (upM, shownM) => {
   const app = await runWithKnownAltitude();
 
-  await app.pass({ minutes: 5, everyS: 5, upM, speedMs: 1 });
+  await app.pass({ minutes: 5, everyS: 5, upM, speedMps: 1 });
   await app.pass({ minutes: 5, everyS: 5 });
 
   expect(app.shown().altitudeM).toBeNear(shownM, 2);

@@ -3,7 +3,6 @@ import { useStore } from 'react-redux';
 import type { RootState } from '@/app/store-types';
 import { selectUnits } from '@/features/settings';
 import { formatLength, vibrate } from '@/features/shared';
-import { AltitudeForm } from '@/features/shared/components/altitude-form';
 import { Button } from '@/features/shared/components/button';
 import { ConfirmDialog } from '@/features/shared/components/confirm-dialog';
 import { Panel } from '@/features/shared/components/panel';
@@ -16,6 +15,7 @@ import {
   selectHasKnownAltitude,
 } from '../calibration-selectors';
 import { returnToAutomatic, setKnownAltitude } from '../services/altimeter-service';
+import { AltitudeForm } from './altitude-form';
 
 export function KnownAltitudeForm() {
   const dispatch = useAppDispatch();

@@ -23,7 +23,7 @@ const SLOPE_MEMORY_M = 10_000;
 const ROUGHNESS = 1;
 
 /** A climber on a rock face gains height at a speed that GPS reads as none. */
-const CREEP_MS = 0.1;
+const CREEP_MPS = 0.1;
 
 /** With no barometer to vouch for the belief, it holds out against GPS only briefly. */
 const MOST_TRUST_S = 120;
@@ -48,8 +48,8 @@ export function followFix(track: GpsTrack | null, fix: AltitudeFix): GpsTrack {
   if (gapS <= 0) return track;
 
   // Android reports a speed of 0 when it does not know.
-  const movedM = fix.speedMs ? fix.speedMs * gapS : distanceBetweenM(track.fix, fix);
-  const alongM = movedM + CREEP_MS * gapS;
+  const movedM = fix.speedMps ? fix.speedMps * gapS : distanceBetweenM(track.fix, fix);
+  const alongM = movedM + CREEP_MPS * gapS;
 
   const uphill = carry(track.belief, 'slope', 'altitudeM', alongM);
   const bumpy = blur(uphill, 'altitudeM', (ROUGHNESS * alongM) ** 2 / gapS);

@@ -3,7 +3,6 @@ import { Text } from 'react-native-paper';
 import { SPACE } from '@/constants/layout';
 import { selectUnits } from '@/features/settings';
 import { formatDateTime, formatLength } from '@/features/shared';
-import { DataCredits } from '@/features/shared/components/data-credits';
 import { Footnote } from '@/features/shared/components/footnote';
 import { Caption } from '@/features/shared/components/text';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
@@ -43,7 +42,6 @@ export function GlowResult() {
         The percentages are Hypso’s estimates from a forecast, and weaken after a day or two. A dash
         means that data is missing. Times are local to the place.
       </Footnote>
-      <DataCredits />
     </>
   );
 }

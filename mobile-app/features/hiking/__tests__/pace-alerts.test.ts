@@ -13,12 +13,12 @@ describe('a long stop', () => {
   test.each([
     [0.29, 1],
     [0.31, 0],
-  ])('at %d m/s makes %d alerts', async (speedMs, count) => {
-    expect((await hike([walk(12, { speedMs })])).alerts('longStop')).toHaveLength(count);
+  ])('at %d m/s makes %d alerts', async (speedMps, count) => {
+    expect((await hike([walk(12, { speedMps })])).alerts('longStop')).toHaveLength(count);
   });
 
   test('is not raised by a reported speed of 0 while the position advances', async () => {
-    expect((await hike([walk(15, { fix: { speedMs: 0 } })])).alerts()).toEqual([]);
+    expect((await hike([walk(15, { fix: { speedMps: 0 } })])).alerts()).toEqual([]);
   });
 
   test('is noticed through a wild fix', async () => {
@@ -28,7 +28,7 @@ describe('a long stop', () => {
   });
 
   test('is not raised by a slow walker’s rest of 8 minutes', async () => {
-    const plod = walk(10, { speedMs: 0.45, fix: { accuracyM: 12 } });
+    const plod = walk(10, { speedMps: 0.45, fix: { accuracyM: 12 } });
 
     expect((await hike([plod, { minutes: 8 }, plod])).alerts('longStop')).toEqual([]);
   });
@@ -42,8 +42,8 @@ describe('a slowdown', () => {
   test.each([
     [0.5, 1],
     [0.65, 0],
-  ])('from 1.2 to %d m/s makes %d alerts', async (speedMs, count) => {
-    expect((await hike([walk(40), walk(6, { speedMs })])).alerts('slowdown')).toHaveLength(count);
+  ])('from 1.2 to %d m/s makes %d alerts', async (speedMps, count) => {
+    expect((await hike([walk(40), walk(6, { speedMps })])).alerts('slowdown')).toHaveLength(count);
   });
 
   test.each([
@@ -58,7 +58,7 @@ describe('a slowdown', () => {
       walk(15),
       walk(30, { fix: null }),
       walk(10),
-      walk(7, { speedMs: 0.4 }),
+      walk(7, { speedMps: 0.4 }),
     ]);
 
     expect(app.alerts('slowdown')).toHaveLength(1);
@@ -90,7 +90,7 @@ describe('with Pro', () => {
     return app.alerts('slowdown').map(({ message }) => message);
   }
 
-  const at = (kmh, minutes) => walk(minutes, { speedMs: kmh / 3.6 });
+  const at = (kmh, minutes) => walk(minutes, { speedMps: kmh / 3.6 });
 
   describe.each([
     ['hiking', 3, 6],
@@ -123,5 +123,5 @@ describe('with Pro', () => {
 });
 
 test('a free user has no speed band', async () => {
-  expect((await hike([walk(7, { speedMs: 3 })])).alerts()).toEqual([]);
+  expect((await hike([walk(7, { speedMps: 3 })])).alerts()).toEqual([]);
 });

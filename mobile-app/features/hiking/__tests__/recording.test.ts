@@ -1,13 +1,13 @@
 import { selectFaults } from '@/features/shared';
 import { hike, walk } from '@/test/hiking-app';
-import { selectSession } from '../hiking-slice';
+import { selectHike } from '../hiking-slice';
 import { pauseHike, stopHike } from '../services/hike-service';
 import { deleteHike, loadHikeSummary, loadPastHikes } from '../services/past-hikes-service';
 
 test.each(['refused', 'approximate', 'switchedOff'])(
   'a hike does not start with location %s',
   async (locationAccess) => {
-    expect((await hike([], { locationAccess })).select(selectSession)).toBeNull();
+    expect((await hike([], { locationAccess })).select(selectHike)).toBeNull();
   },
 );
 
@@ -50,14 +50,14 @@ test.each([0, 1, 2, 3, 4])(
   'killed %d s after a write, it resumes and ends with the same totals',
   async (seconds) => {
     const uphill = walk(5, { upM: 30 });
-    const start = [uphill, { seconds, everyS: 1, speedMs: 1.2 }];
-    const unbroken = (await hike([...start, uphill])).select(selectSession);
+    const start = [uphill, { seconds, everyS: 1, speedMps: 1.2 }];
+    const unbroken = (await hike([...start, uphill])).select(selectHike);
     const app = await hike(start);
 
     await app.relaunch();
     await app.pass(uphill);
 
-    const { elapsedMs, distanceM, gainM } = app.select(selectSession);
+    const { elapsedMs, distanceM, gainM } = app.select(selectHike);
     expect(elapsedMs).toBe(unbroken.elapsedMs);
     expect(distanceM).toBeNear(unbroken.distanceM, 12.1);
     expect(gainM).toBeNear(unbroken.gainM, 1);
@@ -71,7 +71,7 @@ test('a paused hike is still paused after a kill', async () => {
   await app.relaunch({ hoursLater: 1 });
   await app.pass({ seconds: 5 });
 
-  expect(app.select(selectSession)).toMatchObject({ state: 'paused', elapsedMs: 60_000 });
+  expect(app.select(selectHike)).toMatchObject({ state: 'paused', elapsedMs: 60_000 });
 });
 
 test('background GPS left over from a killed run is stopped', async () => {

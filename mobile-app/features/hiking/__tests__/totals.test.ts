@@ -2,7 +2,7 @@ import { sample, integer, noBias } from 'fast-check';
 import { setKnownAltitude } from '@/features/altimeter';
 import { METRIC } from '@/features/shared';
 import { hike, STRIDE_M, walk } from '@/test/hiking-app';
-import { selectSession } from '../hiking-slice';
+import { selectHike } from '../hiking-slice';
 import { selectSpeedTile, TOTALS } from '../hiking-texts';
 import { pauseHike, resumeHike } from '../services/hike-service';
 
@@ -22,7 +22,7 @@ test('walking 10 minutes, pausing 20 and walking 10 is 20 minutes at 4.3 km/h', 
   await app.pass(walk(10, { everyS: 1 }));
 
   const totals = Object.fromEntries(
-    TOTALS.map(({ label, format }) => [label, format(app.select(selectSession), METRIC)]),
+    TOTALS.map(({ label, format }) => [label, format(app.select(selectHike), METRIC)]),
   );
 
   expect(totals).toMatchObject({ Time: '0:20:00', 'Average speed': '4.3 km/h' });
@@ -31,7 +31,7 @@ test('walking 10 minutes, pausing 20 and walking 10 is 20 minutes at 4.3 km/h', 
 test('a lift ridden while paused counts nothing', async () => {
   const app = await hike([{ minutes: 1 }]);
   await app.dispatch(pauseHike());
-  await app.pass({ minutes: 5, everyS: 5, speedMs: 5, upM: 400 });
+  await app.pass({ minutes: 5, everyS: 5, speedMps: 5, upM: 400 });
 
   await app.dispatch(resumeHike());
   await app.pass({ minutes: 1 });
@@ -55,8 +55,8 @@ describe('distance', () => {
   test.each([
     [49, 2695],
     [51, 0],
-  ])('at %d m/s for a minute is %d m', async (speedMs, distanceM) => {
-    expect((await hike([walk(1, { speedMs })])).shown().hike.distanceM).toBeNear(distanceM, 1);
+  ])('at %d m/s for a minute is %d m', async (speedMps, distanceM) => {
+    expect((await hike([walk(1, { speedMps })])).shown().hike.distanceM).toBeNear(distanceM, 1);
   });
 
   test('does not cut the corners of switchbacks', async () => {
@@ -66,8 +66,8 @@ describe('distance', () => {
       return {
         seconds: 1,
         everyS: 1,
-        speedMs: 0.4,
-        fix: { speedMs: 1, lon: 7.9811 + eastM / 76_460 },
+        speedMps: 0.4,
+        fix: { speedMps: 1, lon: 7.9811 + eastM / 76_460 },
       };
     });
 
@@ -86,13 +86,13 @@ describe('distance', () => {
     [595, 1434],
     [600, 720],
   ])('with 10 minutes walked and %d s more without GPS is %d m', async (seconds, distanceM) => {
-    const app = await hike([walk(5), { seconds, speedMs: 1.2, fix: null }, walk(5)]);
+    const app = await hike([walk(5), { seconds, speedMps: 1.2, fix: null }, walk(5)]);
 
     expect(app.shown().hike.distanceM).toBeNear(distanceM, 2 * STRIDE_M);
   });
 
   test('gives the speed when the phone reports 0', async () => {
-    const app = await hike([walk(3, { fix: { speedMs: 0 } })]);
+    const app = await hike([walk(3, { fix: { speedMps: 0 } })]);
 
     expect(parseFloat(app.select(selectSpeedTile).value)).toBeNear(4.3, 0.3);
   });
@@ -130,7 +130,7 @@ describe('gain', () => {
     async (seed) => {
       const stages = wander(seed, 720).map((error) => ({
         seconds: 5,
-        speedMs: 1.2,
+        speedMps: 1.2,
         fix: { altitudeM: 1000 + 6 * error },
       }));
 

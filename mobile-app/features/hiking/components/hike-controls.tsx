@@ -6,7 +6,7 @@ import { Footnote } from '@/features/shared/components/footnote';
 import { Row } from '@/features/shared/components/row';
 import { showToast } from '@/features/shared/components/toast';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
-import { selectSession } from '../hiking-slice';
+import { selectHike } from '../hiking-slice';
 import { pauseHike, resumeHike, startHike, stopHike } from '../services/hike-service';
 
 interface HikeControlsProps {
@@ -15,7 +15,7 @@ interface HikeControlsProps {
 
 export function HikeControls({ onSaved }: HikeControlsProps) {
   const dispatch = useAppDispatch();
-  const state = useAppSelector((root) => selectSession(root)?.state);
+  const state = useAppSelector((root) => selectHike(root)?.state);
   const canStart = useAppSelector(selectLocationAccess) === 'granted';
   const [isAsking, setIsAsking] = useState(false);
 

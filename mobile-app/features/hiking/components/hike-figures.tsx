@@ -2,12 +2,12 @@ import { selectUnits } from '@/features/settings';
 import { DASH } from '@/features/shared';
 import { Row } from '@/features/shared/components/row';
 import { LiveTile, type TileSelector } from '@/features/shared/components/tile';
-import { selectSession } from '../hiking-slice';
+import { selectHike } from '../hiking-slice';
 import { selectSpeedTile, TOTALS } from '../hiking-texts';
 
 const TILES = TOTALS.map(({ label, format }) => {
   const select: TileSelector = (state) => {
-    const session = selectSession(state);
+    const session = selectHike(state);
     return { label, value: session ? format(session, selectUnits(state)) : DASH };
   };
   return { label, select };

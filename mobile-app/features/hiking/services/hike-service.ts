@@ -15,16 +15,16 @@ import {
   activityChosen,
   hikeChanged,
   selectActivity,
-  selectHike,
+  selectOpenHike,
   selectIsRecording,
-  selectSession,
+  selectHike,
 } from '../hiking-slice';
 import { openSession, progressCheckpoint, writeSession } from '../repositories/session-repository';
 import { advanceHike, freshProgress } from '../utils/hike';
 import type { Activity, Session } from '../utils/session';
 
 export function writeHike(state: RootState) {
-  const hike = selectHike(state);
+  const hike = selectOpenHike(state);
   return hike ? [writeSession(hike.session), progressCheckpoint.write(hike.progress)] : [];
 }
 
@@ -55,7 +55,7 @@ const switchTo =
 
 export const startHike = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const state = getState();
-  if (selectSession(state) || selectLocationAccess(state) !== 'granted') return;
+  if (selectHike(state) || selectLocationAccess(state) !== 'granted') return;
 
   await dispatch(
     switchTo({
@@ -75,7 +75,7 @@ export const startHike = (): AppThunk<Promise<void>> => async (dispatch, getStat
 const changeState =
   (state: 'running' | 'paused'): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const session = selectSession(getState());
+    const session = selectHike(getState());
     if (session && session.state !== state) await dispatch(switchTo({ ...session, state }));
   };
 
@@ -86,7 +86,7 @@ export const resumeHike = () => changeState('running');
 /** Resolves to the saved session. One that cannot be saved stays paused, so that it is not lost. */
 export const stopHike = (): AppThunk<Promise<Session | null>> => async (dispatch, getState) => {
   await dispatch(pauseHike());
-  const paused = selectHike(getState());
+  const paused = selectOpenHike(getState());
   if (!paused) return null;
 
   const ended: Session = { ...paused.session, state: 'ended', endTs: selectNow(getState()) };
@@ -103,14 +103,14 @@ export const chooseActivity =
   (activity: Activity): AppThunk =>
   (dispatch, getState) => {
     dispatch(activityChosen(activity));
-    if (selectHike(getState())) void dispatch(save(...writeHike(getState())));
+    if (selectOpenHike(getState())) void dispatch(save(...writeHike(getState())));
   };
 
 export const countIntoHike =
   (fix: Fix | null): AppThunk =>
   (dispatch, getState) => {
     const state = getState();
-    const hike = selectHike(state);
+    const hike = selectOpenHike(state);
     if (hike?.session.state !== 'running') return;
     dispatch(hikeChanged(advanceHike(hike, selectNow(state), selectReading(state), fix)));
   };

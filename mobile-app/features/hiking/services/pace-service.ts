@@ -3,12 +3,12 @@ import { reportCondition } from '@/features/alerts';
 import { selectIsPro } from '@/features/pro';
 import { selectUnits } from '@/features/settings';
 import { isRecent, MINUTE_MS, selectNow } from '@/features/shared';
-import { selectHike } from '../hiking-slice';
+import { selectOpenHike } from '../hiking-slice';
 import { findLongStop, findOffPace, findSlowdown } from '../utils/pace';
 
 export const watchPace = (): AppThunk => (dispatch, getState) => {
   const state = getState();
-  const hike = selectHike(state);
+  const hike = selectOpenHike(state);
   const trail = hike?.progress.trail;
   if (!trail) {
     dispatch(reportCondition('longStop', null));

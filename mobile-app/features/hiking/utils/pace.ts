@@ -1,7 +1,7 @@
 import type { Finding } from '@/features/alerts';
 import { formatSpan, formatSpeed, type Units } from '@/features/shared';
-import { type Activity, ACTIVITY_NAMES, averageSpeedMs, type Session } from './session';
-import { recentSpeedMs, speedsByMinuteMs } from './speed';
+import { type Activity, ACTIVITY_NAMES, averageSpeedMps, type Session } from './session';
+import { recentSpeedMps, speedsByMinuteMps } from './speed';
 import { LONG_STOP_MS, PACE_WINDOW_MS, stoppedForMs, type Trail } from './trail';
 
 const SLOWDOWN_SHARE = 0.5;
@@ -9,22 +9,23 @@ const SLOWDOWN_AFTER_MS = 2 * PACE_WINDOW_MS;
 
 const KMH = 1 / 3.6;
 
-const SPEED_BANDS: Record<Activity, { slowestMs: number; fastestMs: number }> = {
-  hiking: { slowestMs: 3 * KMH, fastestMs: 6 * KMH },
-  trekking: { slowestMs: 2.5 * KMH, fastestMs: 5 * KMH },
-  trailRunning: { slowestMs: 7 * KMH, fastestMs: 15 * KMH },
-  mountaineering: { slowestMs: 1 * KMH, fastestMs: 3 * KMH },
+const SPEED_BANDS: Record<Activity, { slowestMps: number; fastestMps: number }> = {
+  hiking: { slowestMps: 3 * KMH, fastestMps: 6 * KMH },
+  trekking: { slowestMps: 2.5 * KMH, fastestMps: 5 * KMH },
+  trailRunning: { slowestMps: 7 * KMH, fastestMps: 15 * KMH },
+  mountaineering: { slowestMps: 1 * KMH, fastestMps: 3 * KMH },
 };
 
 export function formatSpeedBand(activity: Activity, units: Units): string {
-  const { slowestMs, fastestMs } = SPEED_BANDS[activity];
-  return `${formatSpeed(slowestMs, units)} to ${formatSpeed(fastestMs, units)}`;
+  const { slowestMps, fastestMps } = SPEED_BANDS[activity];
+  return `${formatSpeed(slowestMps, units)} to ${formatSpeed(fastestMps, units)}`;
 }
 
 const isLongStop = (trail: Trail) => stoppedForMs(trail) >= LONG_STOP_MS;
 
 /** A long stop has its own alert, so it has no pace. */
-const paceMs = (trail: Trail) => (isLongStop(trail) ? null : recentSpeedMs(trail, PACE_WINDOW_MS));
+const paceMps = (trail: Trail) =>
+  isLongStop(trail) ? null : recentSpeedMps(trail, PACE_WINDOW_MS);
 
 export function findLongStop(trail: Trail): Finding | null {
   if (!isLongStop(trail)) return null;
@@ -33,8 +34,8 @@ export function findLongStop(trail: Trail): Finding | null {
 }
 
 export function findSlowdown(trail: Trail, session: Session, units: Units): Finding | null {
-  const pace = paceMs(trail);
-  const average = averageSpeedMs(session);
+  const pace = paceMps(trail);
+  const average = averageSpeedMps(session);
   if (pace === null || average === null || session.elapsedMs < SLOWDOWN_AFTER_MS) return null;
   if (pace >= SLOWDOWN_SHARE * average) return null;
 
@@ -46,13 +47,13 @@ export function findSlowdown(trail: Trail, session: Session, units: Units): Find
 
 /** Each of the last five minutes must be outside the band, so that a breather is no alert. */
 export function findOffPace(trail: Trail, activity: Activity, units: Units): Finding | null {
-  const pace = paceMs(trail);
-  const { slowestMs, fastestMs } = SPEED_BANDS[activity];
+  const pace = paceMps(trail);
+  const { slowestMps, fastestMps } = SPEED_BANDS[activity];
   if (pace === null) return null;
 
-  const speedsMs = speedsByMinuteMs(trail);
-  const isSlow = speedsMs.every((speedMs) => speedMs < slowestMs);
-  if (!isSlow && !speedsMs.every((speedMs) => speedMs > fastestMs)) return null;
+  const speedsMps = speedsByMinuteMps(trail);
+  const isSlow = speedsMps.every((speedMps) => speedMps < slowestMps);
+  if (!isSlow && !speedsMps.every((speedMps) => speedMps > fastestMps)) return null;
 
   const verdict = `${isSlow ? 'slow' : 'fast'} for ${ACTIVITY_NAMES[activity].toLowerCase()}`;
   return {

@@ -28,7 +28,7 @@ export const sessionSchema = z.object({
 
 export type Session = z.infer<typeof sessionSchema>;
 
-export const averageSpeedMs = ({ distanceM, elapsedMs, untrackedMs }: Session) =>
+export const averageSpeedMps = ({ distanceM, elapsedMs, untrackedMs }: Session) =>
   elapsedMs > untrackedMs ? distanceM / ((elapsedMs - untrackedMs) / SECOND_MS) : null;
 
 /** As "1:05:09". */

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@/features/shared';
 import { PACE_WINDOW_MS, type Trail } from './trail';
 
-function speedBetweenMs({ strides }: Trail, sinceTs: number, untilTs: number): number {
+function speedBetweenMps({ strides }: Trail, sinceTs: number, untilTs: number): number {
   let coveredM = 0;
   for (const { fromTs, toTs, lengthM } of strides) {
     const overlapMs = Math.max(0, Math.min(toTs, untilTs) - Math.max(fromTs, sinceTs));
@@ -11,13 +11,13 @@ function speedBetweenMs({ strides }: Trail, sinceTs: number, untilTs: number): n
 }
 
 /** The speed by distance covered, up to the last fix. Null until the trail is that long. */
-export function recentSpeedMs(trail: Trail, windowMs: number): number | null {
+export function recentSpeedMps(trail: Trail, windowMs: number): number | null {
   const sinceTs = trail.lastFix.ts - windowMs;
-  return trail.setOffTs > sinceTs ? null : speedBetweenMs(trail, sinceTs, trail.lastFix.ts);
+  return trail.setOffTs > sinceTs ? null : speedBetweenMps(trail, sinceTs, trail.lastFix.ts);
 }
 
-export const speedsByMinuteMs = (trail: Trail) =>
+export const speedsByMinuteMps = (trail: Trail) =>
   Array.from({ length: PACE_WINDOW_MS / MINUTE_MS }, (_, minutesAgo) => {
     const untilTs = trail.lastFix.ts - minutesAgo * MINUTE_MS;
-    return speedBetweenMs(trail, untilTs - MINUTE_MS, untilTs);
+    return speedBetweenMps(trail, untilTs - MINUTE_MS, untilTs);
   });

@@ -27,8 +27,8 @@ export const LONG_STOP_MS = 10 * MINUTE_MS;
 /** A longer gap is unknown: neither distance nor a stop. */
 export const LONGEST_GAP_MS = 10 * MINUTE_MS;
 
-const STOPPED_SPEED_MS = 0.3;
-const IMPOSSIBLE_SPEED_MS = 50;
+const STOPPED_SPEED_MPS = 0.3;
+const IMPOSSIBLE_SPEED_MPS = 50;
 const USELESS_ACCURACY_M = 50;
 
 // A stride must be longer when the reported speed does not confirm that the phone is moving.
@@ -47,13 +47,14 @@ export const stoppedForMs = ({ lastFix, movedTs }: Trail) => lastFix.ts - movedT
 export const isAdvancing = (trail: Trail | null, now: number) =>
   isRecent(trail?.strides.at(-1)?.toTs, now, MINUTE_MS);
 
-const walkingSpeedMs = ({ speedMs }: Fix) =>
-  speedMs !== null && speedMs >= STOPPED_SPEED_MS ? speedMs : 0;
+const walkingSpeedMps = ({ speedMps }: Fix) =>
+  speedMps !== null && speedMps >= STOPPED_SPEED_MPS ? speedMps : 0;
 
 /** 0 until the phone is clear of the anchor. */
 function strideLengthM({ anchor, reportedM }: Trail, fix: Fix): number {
   const straightM = distanceBetweenM(anchor, fix);
-  const { leastM, timesAccuracy } = walkingSpeedMs(fix) > 0 ? CONFIRMED_STRIDE : UNCONFIRMED_STRIDE;
+  const { leastM, timesAccuracy } =
+    walkingSpeedMps(fix) > 0 ? CONFIRMED_STRIDE : UNCONFIRMED_STRIDE;
   if (straightM < Math.max(leastM, timesAccuracy * (fix.accuracyM ?? 0))) return 0;
 
   const share = reportedM / straightM;
@@ -62,7 +63,7 @@ function strideLengthM({ anchor, reportedM }: Trail, fix: Fix): number {
 
 function withStride(trail: Trail, lengthM: number): Trail {
   const { anchor, lastFix, strides } = trail;
-  const isCrawl = lengthM < STOPPED_SPEED_MS * ((lastFix.ts - anchor.ts) / SECOND_MS);
+  const isCrawl = lengthM < STOPPED_SPEED_MPS * ((lastFix.ts - anchor.ts) / SECOND_MS);
   const endsLongStop = !isCrawl && stoppedForMs(trail) >= LONG_STOP_MS;
   const recent = strides.filter(({ toTs }) => isRecent(toTs, lastFix.ts, PACE_WINDOW_MS));
   return {
@@ -95,13 +96,13 @@ export function extendTrail(trail: Trail | null, fix: Fix): Extension {
 
   const gapS = gapMs / SECOND_MS;
   const straightM = distanceBetweenM(trail.lastFix, here);
-  if (straightM > IMPOSSIBLE_SPEED_MS * gapS) {
+  if (straightM > IMPOSSIBLE_SPEED_MPS * gapS) {
     return { trail: { ...trail, ...anchored }, addedM: 0 };
   }
 
   // One speed says little of a silence, so that is bridged in a straight line.
   const reportedM =
-    trail.reportedM + (gapMs < GPS_QUIET_MS ? walkingSpeedMs(fix) * gapS : straightM);
+    trail.reportedM + (gapMs < GPS_QUIET_MS ? walkingSpeedMps(fix) * gapS : straightM);
   const extended = { ...trail, lastFix: here, reportedM };
   const addedM = strideLengthM(extended, fix);
   return { trail: addedM > 0 ? withStride(extended, addedM) : extended, addedM };

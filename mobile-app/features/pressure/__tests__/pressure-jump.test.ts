@@ -45,7 +45,7 @@ test('a storm without GPS alerts, and names the doubt', async () => {
 });
 
 test('a hill is not a storm', async () => {
-  expect(await jumpsAfter({ minutes: 60, upM: 300, speedMs: 1 })).toEqual([]);
+  expect(await jumpsAfter({ minutes: 60, upM: 300, speedMps: 1 })).toEqual([]);
 });
 
 test('a lift indoors is not a storm', async () => {
@@ -60,7 +60,7 @@ test('a lift indoors is not a storm', async () => {
 
 test('a walk out of GPS is not a storm', async () => {
   expect(
-    await jumpsAfter({ minutes: 30, upM: 40, speedMs: 1 }, { minutes: 10, fix: null }),
+    await jumpsAfter({ minutes: 30, upM: 40, speedMps: 1 }, { minutes: 10, fix: null }),
   ).toEqual([]);
 });
 
@@ -85,7 +85,7 @@ test('a gentle climb after a known altitude is not a storm', async () => {
   await app.pass({ seconds: 1 });
   await app.dispatch(setKnownAltitude(2000));
 
-  await app.pass({ minutes: 25, everyS: 10, upM: 35, speedMs: 1 });
+  await app.pass({ minutes: 25, everyS: 10, upM: 35, speedMps: 1 });
 
   expect(app.alerts()).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { AppThunk } from '@/app/store-types';
-import { logError, type Plan, StoreUnavailableError } from '@/features/shared';
+import { logError, type Plan, BillingUnavailableError } from '@/features/shared';
 import { useAppDispatch } from '@/features/shared/hooks/use-store';
 import { loadPlans, purchasePlan, restorePurchase } from '../services/billing-service';
 
@@ -17,7 +17,7 @@ export function usePaywall() {
       void call
         .catch((error: unknown) => {
           dispatch(logError('A call to the store failed', error));
-          setProblem(error instanceof StoreUnavailableError ? 'noStore' : 'storeFailed');
+          setProblem(error instanceof BillingUnavailableError ? 'noStore' : 'storeFailed');
         })
         .finally(() => setIsBusy(false)),
     [dispatch],

@@ -2,14 +2,14 @@ import type { AppThunk } from '@/app/store-types';
 import {
   type Billing,
   type Plan,
-  type StoreAnswer,
-  StoreUnavailableError,
+  type BillingAnswer,
+  BillingUnavailableError,
 } from '@/features/shared';
 import { storeAnswered } from '../entitlement-slice';
 
 /** The store's answer always wins. Resolves to whether it said Pro, and rejects without one. */
 const askStore =
-  (ask: (billing: Billing) => Promise<StoreAnswer>): AppThunk<Promise<boolean>> =>
+  (ask: (billing: Billing) => Promise<BillingAnswer>): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, { billing, clock }) => {
     const answer = await ask(billing);
     dispatch(storeAnswered({ ...answer, lastVerified: clock.now() }));
@@ -32,6 +32,8 @@ export const verifyEntitlement =
     try {
       await dispatch(askStore((billing) => billing.getEntitlement()));
     } catch (error) {
-      if (!(error instanceof StoreUnavailableError)) log.error('Could not reach the store', error);
+      if (!(error instanceof BillingUnavailableError)) {
+        log.error('Could not reach the store', error);
+      }
     }
   };

@@ -1,7 +1,7 @@
-import { type Billing, StoreUnavailableError } from '@/features/shared/device';
+import { type Billing, BillingUnavailableError } from '@/features/shared/device';
 
 const rejectAsUnavailable = () =>
-  Promise.reject(new StoreUnavailableError('This build is not connected to an app store'));
+  Promise.reject(new BillingUnavailableError('This build is not connected to an app store'));
 
 /** The app has no billing library, so a build can neither sell nor restore Pro. */
 export const billing: Billing = {

@@ -16,7 +16,7 @@ import { accelerometer, magnetometer } from './vector-sensors';
  * The adapters that need no native build of our own. The others are imported file by file,
  * because merely importing their libraries can throw where the native module is absent.
  */
-export const expoGoAdapters = {
+export const coreAdapters = {
   gps,
   barometer,
   accelerometer,

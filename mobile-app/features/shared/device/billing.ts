@@ -6,7 +6,7 @@ export interface Plan {
 }
 
 /** What the store says of the subscription right now. */
-export interface StoreAnswer {
+export interface BillingAnswer {
   pro: boolean;
   expiresAt: number | null;
 }
@@ -14,10 +14,10 @@ export interface StoreAnswer {
 /** The app store. A call rejects when the store cannot be reached or refuses. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
-  purchase(planId: string): Promise<StoreAnswer>;
-  restore(): Promise<StoreAnswer>;
-  getEntitlement(): Promise<StoreAnswer>;
+  purchase(planId: string): Promise<BillingAnswer>;
+  restore(): Promise<BillingAnswer>;
+  getEntitlement(): Promise<BillingAnswer>;
 }
 
 /** There is no store to reach, so trying again will not help. */
-export class StoreUnavailableError extends Error {}
+export class BillingUnavailableError extends Error {}

@@ -9,7 +9,7 @@ export interface Fix extends Coordinates {
   accuracyM: number | null;
   altitudeM: number | null;
   altitudeAccuracyM: number | null;
-  speedMs: number | null;
+  speedMps: number | null;
 }
 
 export type Datum = 'seaLevel' | 'ellipsoid';
@@ -44,7 +44,7 @@ export function toDeviceFix({ timestamp, coords }: ReportedLocation, datum: Datu
     accuracyM: accuracy !== null && accuracy > 0 ? accuracy : null,
     altitudeM: hasAltitude ? altitude : null,
     altitudeAccuracyM: hasAltitude ? altitudeAccuracy : null,
-    speedMs: speed !== null && speed >= 0 ? speed : null,
+    speedMps: speed !== null && speed >= 0 ? speed : null,
     datum,
   };
 }

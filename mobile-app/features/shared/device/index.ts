@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { Billing } from './billing';
 import type { BackgroundGps, Barometer, Gps, HeadingSensor, VectorSensor } from './sensors';
-import type { KeyValueStore, SqlDriver } from './storage';
+import type { KeyValueStorage, SqlDriver } from './storage';
 import type {
   Clock,
   Lifecycle,
@@ -30,7 +30,7 @@ export interface Adapters {
   magnetometer: VectorSensor;
   heading: HeadingSensor;
   sql: SqlDriver;
-  keyValue: KeyValueStore;
+  keyValue: KeyValueStorage;
   backend: AxiosInstance;
   billing: Billing;
   clock: Clock;

@@ -8,7 +8,7 @@ export interface SqlDriver {
   all(sql: string, params: SqlValue[]): Promise<unknown[]>;
 }
 
-export interface KeyValueStore {
+export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
 }

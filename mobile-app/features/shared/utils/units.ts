@@ -29,8 +29,8 @@ export function formatDistance(metres: number, units: Units, decimals = 2): stri
   return `${formatNumber(metres / METRES_PER[unit], decimals)} ${unit}`;
 }
 
-export function formatSpeed(speedMs: number, units: Units): string {
-  const metresPerHour = speedMs * 3600;
+export function formatSpeed(speedMps: number, units: Units): string {
+  const metresPerHour = speedMps * 3600;
   return units.length === 'm'
     ? `${formatNumber(metresPerHour / METRES_PER.km, 1)} km/h`
     : `${formatNumber(metresPerHour / METRES_PER.mi, 1)} mph`;

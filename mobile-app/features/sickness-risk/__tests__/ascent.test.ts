@@ -97,7 +97,7 @@ describe('having been here yesterday', () => {
     const app = await runHere();
 
     for (const upM of [0, 200, -300, 250]) {
-      await app.pass({ minutes: 10, everyS: 5, upM, speedMs: 1 });
+      await app.pass({ minutes: 10, everyS: 5, upM, speedMps: 1 });
     }
 
     expect(app.shown().ascentM).toBeNear(250, 10);
@@ -107,7 +107,7 @@ describe('having been here yesterday', () => {
     const app = await runHere({ warmerC: 15 });
     await app.pass({ minutes: 5, everyS: 5 });
 
-    await app.pass({ minutes: 120, everyS: 10, upM: 1000, speedMs: 1 });
+    await app.pass({ minutes: 120, everyS: 10, upM: 1000, speedMps: 1 });
 
     expect(app.shown().ascentM).toBeNear(1000, 5);
   });

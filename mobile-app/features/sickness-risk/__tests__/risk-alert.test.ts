@@ -74,7 +74,7 @@ test('days of glances at one level alert once', async () => {
 
 test('a rise during the 15 minutes fires when they end', async () => {
   const app = await arriveAt(3600, 2800);
-  await app.pass({ minutes: 14, everyS: 5, upM: 400, speedMs: 2 });
+  await app.pass({ minutes: 14, everyS: 5, upM: 400, speedMps: 2 });
   expect(app.alerts()).toHaveLength(1);
 
   await app.pass({ minutes: 1 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { RootState } from '@/app/store-types';
+import { AltitudeForm } from '@/features/altimeter/components/altitude-form';
 import { selectUnits } from '@/features/settings';
-import { AltitudeForm } from '@/features/shared/components/altitude-form';
 import { Button } from '@/features/shared/components/button';
 import { ListRow } from '@/features/shared/components/list-row';
 import { Panel } from '@/features/shared/components/panel';

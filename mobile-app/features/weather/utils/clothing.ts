@@ -1,6 +1,6 @@
 import type { WeatherSnapshot } from './snapshot';
 
-const WINDY_MS = 8;
+const WINDY_MPS = 8;
 const WET_MM_PER_HOUR = 0.1;
 
 const BANDS = [
@@ -24,7 +24,7 @@ export function clothingTips(
 ): string[] {
   const tips = [];
   if (feelsC !== null) tips.push(BANDS.find(({ fromC }) => feelsC >= fromC)?.tip ?? COLDEST_TIP);
-  if (windMs !== null && windMs >= WINDY_MS) tips.push('It is windy: add a windproof shell.');
+  if (windMs !== null && windMs >= WINDY_MPS) tips.push('It is windy: add a windproof shell.');
   if (precipMm !== null && precipMm >= WET_MM_PER_HOUR) {
     tips.push('Rain or snow is falling: wear waterproofs.');
   }

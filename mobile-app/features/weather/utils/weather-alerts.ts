@@ -3,14 +3,14 @@ import { distanceBetweenM } from '@/features/position';
 import { formatNumber, formatSpeed, HOUR_MS, type Units } from '@/features/shared';
 import type { WeatherSnapshot } from './snapshot';
 
-const STRONG_WIND_MS = 14;
+const STRONG_WIND_MPS = 14;
 const STRONG_UV_INDEX = 8;
 const HUMIDITY_SHIFT_POINTS = 25;
 const HUMIDITY_WINDOW_MS = 3 * HOUR_MS;
 const SAME_AREA_M = 10_000;
 
 export function findStrongWind({ windMs }: WeatherSnapshot, units: Units): Finding | null {
-  if (windMs === null || windMs < STRONG_WIND_MS) return null;
+  if (windMs === null || windMs < STRONG_WIND_MPS) return null;
   return {
     value: windMs,
     message: `Wind is ${formatSpeed(windMs, units)}. Take care on ridges and open ground.`,

@@ -68,7 +68,7 @@ describe('a fix', () => {
   it('has null for what iOS reports as negative', async () => {
     const fix = await receive('ios', { altitudeAccuracy: -1, speed: -1 });
 
-    expect(fix).toMatchObject({ altitudeM: null, altitudeAccuracyM: null, speedMs: null });
+    expect(fix).toMatchObject({ altitudeM: null, altitudeAccuracyM: null, speedMps: null });
   });
 
   it('keeps the unrated altitude of Android 7', async () => {

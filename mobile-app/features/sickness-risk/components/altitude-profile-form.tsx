@@ -1,8 +1,15 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { inLengthUnit, parseAltitude, type Parsed, type Units } from '@/features/shared';
-import { AltitudeField } from '@/features/shared/components/altitude-field';
+import { parseAltitude } from '@/features/altimeter';
+import { AltitudeField } from '@/features/altimeter/components/altitude-field';
+import {
+  type Profile,
+  profileChanged,
+  selectStoredProfile,
+  selectUnits,
+} from '@/features/settings';
+import { inLengthUnit, type Parsed, type Units } from '@/features/shared';
 import { Button } from '@/features/shared/components/button';
 import { Field } from '@/features/shared/components/field';
 import { ListGroup } from '@/features/shared/components/list-group';
@@ -11,8 +18,6 @@ import { Caption } from '@/features/shared/components/text';
 import { showToast } from '@/features/shared/components/toast';
 import { UnsavedGuard } from '@/features/shared/components/unsaved-guard';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
-import { type Profile, profileChanged, selectStoredProfile } from '../profile-slice';
-import { selectUnits } from '../settings-slice';
 import { parseAge } from '../utils/parse-age';
 
 const textsOf = ({ age, acclimatizedAltM }: Profile, units: Units) => ({

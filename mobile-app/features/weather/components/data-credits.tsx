@@ -1,5 +1,5 @@
-import { LinkRow } from './link-row';
-import { ListGroup } from './list-group';
+import { LinkRow } from '@/features/shared/components/link-row';
+import { ListGroup } from '@/features/shared/components/list-group';
 
 export function DataCredits() {
   return (

@@ -1,6 +1,6 @@
 import { assert, constantFrom, integer, property, string } from 'fast-check';
+import { formatLength, METRIC } from '@/features/shared';
 import { parseAltitude } from '../utils/parse-altitude';
-import { formatLength, METRIC } from '../utils/units';
 
 const FEET = { ...METRIC, length: 'ft' };
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import type { Units } from '../utils/units';
-import { Field, type FieldProps } from './field';
+import type { Units } from '@/features/shared';
+import { Field, type FieldProps } from '@/features/shared/components/field';
 
 /** iOS's number pads have no minus sign. */
 const KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

@@ -1,6 +1,10 @@
-import type { Parsed } from './parsed';
-import { withPlainDigits } from './plain-digits';
-import { formatLength, METRES_PER, type Units } from './units';
+import {
+  formatLength,
+  METRES_PER,
+  type Parsed,
+  type Units,
+  withPlainDigits,
+} from '@/features/shared';
 
 const LOWEST_M = -500;
 const HIGHEST_M = 9000;

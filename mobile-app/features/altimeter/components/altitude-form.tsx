@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import type { Units } from '@/features/shared';
+import { Button } from '@/features/shared/components/button';
 import { parseAltitude } from '../utils/parse-altitude';
-import type { Units } from '../utils/units';
 import { AltitudeField } from './altitude-field';
-import { Button } from './button';
 
 interface AltitudeFormProps {
   label: string;
