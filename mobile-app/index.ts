@@ -7,7 +7,7 @@ import { coreAdapters } from '@/features/shared/adapters';
 import { createBackend } from '@/features/shared/adapters/backend';
 import { backgroundGps } from '@/features/shared/adapters/background-gps';
 import { billing } from '@/features/shared/adapters/billing';
-import { buildSettings } from '@/features/shared/adapters/build-settings';
+import { backendUrl, build } from '@/features/shared/adapters/build-settings';
 import { notifier } from '@/features/shared/adapters/notifier';
 import { photoLibrary } from '@/features/shared/adapters/photo-library';
 
@@ -19,8 +19,8 @@ const { store } = startApp({
   billing,
   notifier,
   photoLibrary,
-  backend: createBackend(buildSettings.backendUrl),
-  communityUrl: buildSettings.communityUrl,
+  backend: createBackend(backendUrl),
+  build,
 });
 
 registerRootComponent(() => createElement(HypsoApp, { store, onShown: SplashScreen.hide }));

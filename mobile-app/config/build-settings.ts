@@ -6,6 +6,8 @@ const optionalUrl = z.url().nullable().default(null);
 export const buildSettingsSchema = z.object({
   backendUrl: optionalUrl,
   communityUrl: optionalUrl,
+  privacyUrl: optionalUrl,
+  termsUrl: optionalUrl,
 });
 
 export type BuildSettings = z.infer<typeof buildSettingsSchema>;

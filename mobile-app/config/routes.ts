@@ -18,7 +18,8 @@ export type PlainRoute =
   | 'ComfortLog'
   | 'Contacts'
   | 'SosNote'
-  | 'Paywall';
+  | 'Paywall'
+  | 'About';
 
 export type StackRoutes = Record<PlainRoute, undefined> & { HikeSummary: { sessionId: string } };
 

@@ -8,6 +8,7 @@ import { captureRef } from 'react-native-view-shot';
 import { switchableSensors } from './simulator/sensors';
 import { getWorld, IS_BROWSER } from './simulator/world';
 import { createFakeBilling } from './stand-ins/billing';
+import { EXAMPLE_BUILD } from './stand-ins/build';
 
 const DEV_BACKEND_PORT = 8787;
 
@@ -79,6 +80,6 @@ export const devAdapters: Adapters = {
   },
   // The real log would cover the screen with an error box whenever the simulator is offline.
   log: { error: (message, cause) => console.info(message, cause) },
-  communityUrl: 'https://example.com/hypso-community',
+  build: EXAMPLE_BUILD,
   ...(IS_BROWSER && browserStandIns),
 };

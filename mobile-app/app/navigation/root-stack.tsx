@@ -3,6 +3,7 @@ import type { StackRoutes } from '@/config/routes';
 import { DURATION_MS } from '@/constants/motion';
 import { selectIsOnboarded } from '@/features/settings';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
+import { AboutScreen } from '../screens/about-screen';
 import { AltitudeSafetyScreen } from '../screens/altitude-safety-screen';
 import { CalibrationScreen } from '../screens/calibration-screen';
 import { CheckInScreen } from '../screens/check-in-screen';
@@ -42,7 +43,8 @@ export function RootStack() {
         />
         <Stack.Screen name="AltitudeSafety" component={AltitudeSafetyScreen} />
         <Stack.Screen name="Calibration" component={CalibrationScreen} />
-        <Stack.Screen name="Sos" component={SosScreen} />
+        {/* From iOS 26 on, a swipe anywhere goes back, which would cancel the countdown. */}
+        <Stack.Screen name="Sos" component={SosScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Hiking" component={HikingScreen} />
         <Stack.Screen name="PastHikes" component={PastHikesScreen} />
         <Stack.Screen name="HikeSummary" component={HikeSummaryScreen} />
@@ -57,6 +59,7 @@ export function RootStack() {
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="SosNote" component={SosNoteScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

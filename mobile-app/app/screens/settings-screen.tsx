@@ -4,7 +4,7 @@ import { useProGate } from '@/features/pro/hooks/use-pro-gate';
 import { selectIsSosPinned, selectThemeId, settingsChanged } from '@/features/settings';
 import { THEME_NAMES } from '@/features/settings/components/theme-choices';
 import { UnitChoices } from '@/features/settings/components/unit-choices';
-import { selectCommunityUrl } from '@/features/shared';
+import { selectBuild } from '@/features/shared';
 import { FaultNotices } from '@/features/shared/components/fault-notices';
 import { LinkRow } from '@/features/shared/components/link-row';
 import { ListGroup } from '@/features/shared/components/list-group';
@@ -21,7 +21,7 @@ export function SettingsScreen() {
   const isPro = useAppSelector(selectIsPro);
   const isSosPinned = useAppSelector(selectIsSosPinned);
   const themeId = useAppSelector(selectThemeId);
-  const communityUrl = useAppSelector(selectCommunityUrl);
+  const { communityUrl } = useAppSelector(selectBuild);
 
   const proHint = isPro ? undefined : 'Comes with Pro';
   const opens = (route: PlainRoute) => () => navigation.navigate(route);
@@ -78,6 +78,7 @@ export function SettingsScreen() {
             url={communityUrl}
           />
         )}
+        <ListRow icon="information-outline" title="About" onPress={opens('About')} />
       </ListGroup>
     </Screen>
   );

@@ -4,6 +4,7 @@ import {
   becameReady,
   cameToFront,
   leftFront,
+  localeRead,
   selectIsInFront,
   timePassed,
 } from '@/features/shared';
@@ -14,8 +15,9 @@ import { deleteOldRecords, restoreEverything, storeReading } from './storage';
 
 const comeToFront =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { clock }) => {
+  (dispatch, _getState, { clock, system }) => {
     dispatch(cameToFront(clock.now()));
+    dispatch(localeRead(system.getLocale()));
     dispatch(startTicking());
     void dispatch(verifyEntitlement());
     return dispatch(syncSensors());
@@ -35,10 +37,11 @@ const catchUpOnline = (): AppThunk => (dispatch, getState) => {
 
 export const launch =
   (subscribe: AppStore['subscribe']): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { clock, communityUrl, lifecycle, network }) => {
+  async (dispatch, _getState, { build, clock, lifecycle, network, system }) => {
     dispatch(timePassed(clock.now()));
+    dispatch(localeRead(system.getLocale()));
     await dispatch(restoreEverything(subscribe));
-    dispatch(becameReady({ communityUrl }));
+    dispatch(becameReady(build));
 
     lifecycle.onChange((isInFront) => void dispatch(isInFront ? comeToFront() : leaveFront()));
     network.onReconnect(() => dispatch(catchUpOnline()));

@@ -36,6 +36,8 @@ it('hands its addresses to the app', () => {
   expect(buildSettingsSchema.parse(configWith(ADDRESSES).extra)).toEqual({
     backendUrl: 'https://api.example.com',
     communityUrl: 'https://example.com/group',
+    privacyUrl: null,
+    termsUrl: null,
   });
 });
 
@@ -43,6 +45,8 @@ it('hands unset addresses to the app as null', () => {
   expect(buildSettingsSchema.parse(configWith({}).extra)).toEqual({
     backendUrl: null,
     communityUrl: null,
+    privacyUrl: null,
+    termsUrl: null,
   });
 });
 

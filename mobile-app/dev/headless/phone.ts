@@ -2,11 +2,13 @@ import type {
   Adapters,
   BarometerAccess,
   DeviceFix,
+  Locale,
   LocationAccess,
   SqlDriver,
 } from '@/features/shared';
 import { create as createAxios } from 'axios';
 import { createFakeBilling } from '../stand-ins/billing';
+import { EXAMPLE_BUILD } from '../stand-ins/build';
 import { openSqlDriver } from './sql-driver';
 
 /** Whoever the running app has listening. A sensor that is off has no one. */
@@ -28,10 +30,19 @@ export interface Phone {
   isScreenKeptOn: boolean;
   locationAccess: LocationAccess;
   barometerAccess: BarometerAccess;
+  locale: Locale;
   sql: SqlDriver;
   values: Map<string, string>;
   listeners: Listeners;
 }
+
+export const SWISS: Locale = {
+  region: 'CH',
+  usesFeet: false,
+  usesFahrenheit: false,
+  uses24HourClock: true,
+  timeZone: 'Europe/Zurich',
+};
 
 export const createPhone = (settings: Partial<Phone> & Pick<Phone, 'now'>): Phone => ({
   isInFront: true,
@@ -40,6 +51,7 @@ export const createPhone = (settings: Partial<Phone> & Pick<Phone, 'now'>): Phon
   isScreenKeptOn: false,
   locationAccess: 'granted',
   barometerAccess: 'granted',
+  locale: SWISS,
   sql: settings.sql ?? openSqlDriver(':memory:'),
   values: new Map(),
   listeners: {},
@@ -110,6 +122,7 @@ export function connect(phone: Phone): Adapters {
       openShareSheet: done,
     },
     system: {
+      getLocale: () => phone.locale,
       getBatteryPct: () => Promise.resolve(null),
       setScreenKeptOn: (isScreenKeptOn) => change({ isScreenKeptOn }),
       copyText: done,
@@ -119,7 +132,7 @@ export function connect(phone: Phone): Adapters {
       openLocationSettings: done,
     },
     log: { error: () => undefined },
-    communityUrl: null,
+    build: EXAMPLE_BUILD,
   };
 }
 

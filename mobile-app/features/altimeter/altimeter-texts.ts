@@ -7,8 +7,8 @@ import {
   formatAge,
   formatMargin,
   formatNumber,
-  formatPressure,
   formatQuiet,
+  pressureQuantity,
   selectNow,
   type TileText,
 } from '@/features/shared';
@@ -45,7 +45,7 @@ export function selectAltitudeTexts(state: RootState) {
   const units = selectUnits(state);
   return altitude
     ? { figure: formatAltitudeFigure(altitude, units), unit: units.length }
-    : { figure: DASH, unit: '' };
+    : { figure: DASH, unit: undefined };
 }
 
 /** Null while the altitude is live. */
@@ -78,7 +78,8 @@ export function selectAltitudeTile(state: RootState): TileText {
   const { figure, unit } = selectAltitudeTexts(state);
   return {
     label: 'Altitude now',
-    value: `${figure} ${unit}`.trim(),
+    value: figure,
+    unit,
     caption: selectTrustText(state),
   };
 }
@@ -92,7 +93,7 @@ export function selectPressureTile(state: RootState): TileText {
   const caption = isStale ? formatQuiet(pressure.ts, selectNow(state)) : 'On the spot';
   return {
     label,
-    value: formatPressure(pressure.pressureHpa, selectUnits(state)),
+    ...pressureQuantity(pressure.pressureHpa, selectUnits(state)),
     caption,
     isStale,
   };

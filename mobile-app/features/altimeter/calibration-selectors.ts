@@ -1,12 +1,12 @@
 import type { RootState } from '@/app/store-types';
 import { selectNoFixReason } from '@/features/position';
 import { selectUnits } from '@/features/settings';
-import { DASH, formatMargin, formatPressure, selectNow, type TileText } from '@/features/shared';
+import { DASH, formatMargin, pressureQuantity, selectNow, type TileText } from '@/features/shared';
 import { selectAltimeter, selectAltitude, selectLivePressure } from './altimeter-selectors';
 import { selectNoPressureReason } from './altimeter-texts';
 import { activeGpsCorrection } from './utils/altitude';
 import { pressureMovedHpa } from './utils/atmosphere';
-import { formatAltitude } from './utils/format-altitude';
+import { formatAltitudeFigure } from './utils/format-altitude';
 import { isTrackLive, trackedAltitude } from './utils/gps-track';
 
 /** A known altitude further than this from GPS may be feet taken for metres. */
@@ -44,7 +44,12 @@ export function selectGpsTile(state: RootState): TileText {
   if (!gps) return { label, value: DASH, caption: selectNoFixReason(state) };
 
   const units = selectUnits(state);
-  return { label, value: formatAltitude(gps, units), caption: formatMargin(gps.errorM, units) };
+  return {
+    label,
+    value: formatAltitudeFigure(gps, units),
+    unit: units.length,
+    caption: formatMargin(gps.errorM, units),
+  };
 }
 
 /** The p0 that makes the barometric formula give the altitude shown. */
@@ -58,7 +63,7 @@ export function selectReferenceTile(state: RootState): TileText {
   const seaLevelRefHpa = pressureMovedHpa(pressure.pressureHpa, altitude.altitudeM, 0);
   return {
     label,
-    value: formatPressure(seaLevelRefHpa, selectUnits(state)),
+    ...pressureQuantity(seaLevelRefHpa, selectUnits(state)),
     caption: 'At sea level',
   };
 }

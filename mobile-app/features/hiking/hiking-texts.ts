@@ -3,9 +3,9 @@ import { selectLiveFix, selectNoFixReason } from '@/features/position';
 import { selectUnits } from '@/features/settings';
 import {
   DASH,
-  formatDistance,
-  formatLength,
-  formatSpeed,
+  distanceQuantity,
+  lengthQuantity,
+  speedQuantity,
   type TileText,
   type Units,
 } from '@/features/shared';
@@ -16,7 +16,7 @@ export function selectSpeedTile(state: RootState): TileText {
   const label = 'Speed';
   const speedMps = selectSpeedMps(state);
   if (speedMps !== null) {
-    return { label, value: formatSpeed(speedMps, selectUnits(state)), caption: 'By GPS' };
+    return { label, ...speedQuantity(speedMps, selectUnits(state)), caption: 'By GPS' };
   }
   return {
     label,
@@ -27,13 +27,16 @@ export function selectSpeedTile(state: RootState): TileText {
 
 function formatAverage(session: Session, units: Units) {
   const speedMps = averageSpeedMps(session);
-  return speedMps === null ? DASH : formatSpeed(speedMps, units);
+  return speedMps === null ? { value: DASH } : speedQuantity(speedMps, units);
 }
 
 /** What a running hike and a summary both show. */
-export const TOTALS: { label: string; format: (session: Session, units: Units) => string }[] = [
-  { label: 'Time', format: ({ elapsedMs }) => formatElapsed(elapsedMs) },
-  { label: 'Distance', format: ({ distanceM }, units) => formatDistance(distanceM, units) },
-  { label: 'Elevation gain', format: ({ gainM }, units) => formatLength(gainM, units) },
+export const TOTALS: {
+  label: string;
+  format: (session: Session, units: Units) => Pick<TileText, 'value' | 'unit'>;
+}[] = [
+  { label: 'Time', format: ({ elapsedMs }) => ({ value: formatElapsed(elapsedMs) }) },
+  { label: 'Distance', format: ({ distanceM }, units) => distanceQuantity(distanceM, units) },
+  { label: 'Elevation gain', format: ({ gainM }, units) => lengthQuantity(gainM, units) },
   { label: 'Average speed', format: formatAverage },
 ];

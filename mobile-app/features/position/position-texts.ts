@@ -39,7 +39,8 @@ export function selectSunTexts(state: RootState) {
   const today = selectSunToday(state);
   if (!today) return { sunrise: DASH, sunset: DASH, caption: 'Needs a position' };
 
-  const listed = (times: number[]) => times.map(formatClock).join(', ') || DASH;
+  const listed = (times: number[]) =>
+    times.map((ts) => formatClock(ts, selectUnits(state))).join(', ') || DASH;
   const next = selectNextSunEvent(state);
   const isPolar = today.sunrises.length + today.sunsets.length === 0;
   const captions = [

@@ -2,15 +2,31 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '@/app/store-types';
 import { selectIsPro } from '@/features/pro';
-import { mergeRestored, METRIC, restoredAction, unitsSchema } from '@/features/shared';
+import {
+  createAppSelector,
+  mergeRestored,
+  restoredAction,
+  selectLocale,
+  type Units,
+  unitsOfLocale,
+} from '@/features/shared';
 
 const themeId = z.enum(['system', 'light', 'dark', 'forest', 'alpenglow', 'nightVision']);
 const slotKind = z.enum(['pressure', 'oxygen', 'feelsLike', 'uv', 'speed']);
 
+/** Only what the user has chosen. The other units follow the phone's region. */
+const chosenUnits = z
+  .object({
+    length: z.enum(['m', 'ft']),
+    temperature: z.enum(['C', 'F']),
+    pressure: z.enum(['hPa', 'inHg']),
+  })
+  .partial();
+
 const schema = z.object({
   isOnboarded: z.boolean(),
   themeId,
-  units: unitsSchema,
+  units: chosenUnits,
   slots: z.tuple([slotKind, slotKind]),
   pinSos: z.boolean(),
   sosNote: z.string(),
@@ -32,7 +48,7 @@ export const isFreeTheme = (id: ThemeId) => FREE_THEME_IDS.includes(id);
 const DEFAULTS: Settings = {
   isOnboarded: false,
   themeId: 'system',
-  units: METRIC,
+  units: {},
   slots: ['pressure', 'oxygen'],
   pinSos: true,
   sosNote: '',
@@ -47,6 +63,9 @@ export const settingsSlice = createSlice({
       ...state,
       ...payload,
     }),
+    unitsChosen(state, { payload }: PayloadAction<Settings['units']>) {
+      state.units = { ...state.units, ...payload };
+    },
     slotChosen(state, { payload }: PayloadAction<{ index: SlotIndex; kind: SlotKind }>) {
       // Choosing what the other slot shows swaps the two.
       const shownAt = state.slots.indexOf(payload.kind);
@@ -59,12 +78,16 @@ export const settingsSlice = createSlice({
 
 export const savedSettings = { name: settingsSlice.name, schema };
 
-export const { settingsChanged, slotChosen } = settingsSlice.actions;
+export const { settingsChanged, unitsChosen, slotChosen } = settingsSlice.actions;
 
 export const selectIsOnboarded = (state: RootState) => state.settings.isOnboarded;
-export const selectUnits = (state: RootState) => state.settings.units;
 export const selectSosNote = (state: RootState) => state.settings.sosNote;
 export const selectNorth = (state: RootState) => state.settings.north;
+
+export const selectUnits = createAppSelector(
+  [selectLocale, (state) => state.settings.units],
+  (locale, chosen): Units => ({ ...unitsOfLocale(locale), ...chosen }),
+);
 
 // Without Pro the stored choices stay as they are, and the defaults are shown in their place.
 

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Build, Locale } from './device';
 
 /** Something outside the app has failed. The app carries on, and tells the user. */
 export type Fault = 'saving' | 'loading' | 'gps' | 'barometer' | 'backgroundGps';
@@ -11,7 +12,8 @@ interface RuntimeState {
   /** When a reading was last stored, or null if none has been since coming to the front. */
   lastStoredTs: number | null;
   isReady: boolean;
-  communityUrl: string | null;
+  locale: Locale;
+  build: Build;
   faults: Fault[];
 }
 
@@ -20,7 +22,21 @@ const initialState: RuntimeState = {
   frontSinceTs: null,
   lastStoredTs: null,
   isReady: false,
-  communityUrl: null,
+  // Both are read from the phone before anything is shown.
+  locale: {
+    region: null,
+    usesFeet: false,
+    usesFahrenheit: false,
+    uses24HourClock: true,
+    timeZone: null,
+  },
+  build: {
+    version: '',
+    communityUrl: null,
+    privacyUrl: null,
+    termsUrl: null,
+    subscriptionsUrl: null,
+  },
   faults: [],
 };
 
@@ -42,8 +58,11 @@ export const runtimeSlice = createSlice({
     stateStored(state) {
       state.lastStoredTs = state.now;
     },
-    becameReady(state, { payload }: PayloadAction<Pick<RuntimeState, 'communityUrl'>>) {
-      state.communityUrl = payload.communityUrl;
+    localeRead(state, { payload }: PayloadAction<Locale>) {
+      state.locale = payload;
+    },
+    becameReady(state, { payload: build }: PayloadAction<Build>) {
+      state.build = build;
       state.isReady = true;
     },
     faultFound(state, { payload: fault }: PayloadAction<Fault>) {
@@ -61,7 +80,8 @@ export const runtimeSlice = createSlice({
     selectIsInFront: (state) => state.frontSinceTs !== null,
     selectLastStoredTs: (state) => state.lastStoredTs,
     selectIsReady: (state) => state.isReady,
-    selectCommunityUrl: (state) => state.communityUrl,
+    selectLocale: (state) => state.locale,
+    selectBuild: (state) => state.build,
     selectFaults: (state) => state.faults,
   },
 });
@@ -71,6 +91,7 @@ export const {
   cameToFront,
   leftFront,
   stateStored,
+  localeRead,
   becameReady,
   faultFound,
   faultCleared,
@@ -82,6 +103,7 @@ export const {
   selectIsInFront,
   selectLastStoredTs,
   selectIsReady,
-  selectCommunityUrl,
+  selectLocale,
+  selectBuild,
   selectFaults,
 } = runtimeSlice.selectors;

@@ -5,8 +5,8 @@ import {
   DASH,
   formatAge,
   formatNumber,
-  formatSpeed,
-  formatTemperature,
+  speedQuantity,
+  temperatureQuantity,
   selectNow,
   type TileText,
   type Units,
@@ -22,7 +22,7 @@ const weatherTile =
   (
     label: string,
     select: (state: RootState) => number | null | undefined,
-    format: (value: number, units: Units) => string,
+    format: (value: number, units: Units) => Pick<TileText, 'value' | 'unit'>,
   ) =>
   (state: RootState): TileText => {
     const snapshot = selectSnapshot(state);
@@ -34,7 +34,7 @@ const weatherTile =
     const now = selectNow(state);
     return {
       label,
-      value: format(value, selectUnits(state)),
+      ...format(value, selectUnits(state)),
       caption: `Updated ${formatAge(snapshot.fetchedAt, now)}`,
       isStale: isStale(snapshot, now),
     };
@@ -43,29 +43,29 @@ const weatherTile =
 export const selectFeelsLikeTile = weatherTile(
   'Feels like',
   (state) => selectSnapshot(state)?.feelsC,
-  formatTemperature,
+  temperatureQuantity,
 );
 
 export const selectPersonalFeelsTile = weatherTile(
   'Feels like, for you',
   selectPersonalFeelsC,
-  formatTemperature,
+  temperatureQuantity,
 );
 
 export const selectWindTile = weatherTile(
   'Wind',
   (state) => selectSnapshot(state)?.windMs,
-  formatSpeed,
+  speedQuantity,
 );
 
 export const selectHumidityTile = weatherTile(
   'Humidity',
   (state) => selectSnapshot(state)?.humidity,
-  (humidity) => `${formatNumber(humidity)}%`,
+  (humidity) => ({ value: `${formatNumber(humidity)}%` }),
 );
 
 export const selectUvTile = weatherTile(
   'UV index',
   (state) => selectSnapshot(state)?.uvi,
-  (uvi) => `${formatNumber(uvi)} ${uvCategory(uvi)}`,
+  (uvi) => ({ value: formatNumber(uvi), unit: uvCategory(uvi) }),
 );

@@ -1,3 +1,4 @@
+import { selectUnits } from '@/features/settings';
 import { formatClock } from '@/features/shared';
 import { Notice } from '@/features/shared/components/notice';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
@@ -7,11 +8,12 @@ import { ALERT_TITLES } from '../utils/alert';
 
 export function AlertStrip() {
   const dispatch = useAppDispatch();
+  const units = useAppSelector(selectUnits);
   return useAppSelector(selectShownAlerts).map((alert) => (
     <Notice
       key={alert.type}
       isUrgent={alert.isOngoing}
-      title={`${ALERT_TITLES[alert.type]} · ${formatClock(alert.ts)}`}
+      title={`${ALERT_TITLES[alert.type]} · ${formatClock(alert.ts, units)}`}
       message={alert.message}
       onDismiss={() => dispatch(dismissAlert(alert))}
     />

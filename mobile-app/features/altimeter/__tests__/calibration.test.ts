@@ -21,7 +21,7 @@ test('good fixes find the pressure at sea level', async () => {
 
   await app.pass({ seconds: 5 });
 
-  expect(app.select(selectReferenceTile).value).toBe('985.0 hPa');
+  expect(app.select(selectReferenceTile).value).toBe('985.0');
 });
 
 test('a climb in warm air teaches the stretch, which then holds without GPS', async () => {

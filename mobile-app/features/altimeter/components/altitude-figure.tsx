@@ -16,7 +16,7 @@ interface AltitudeFigureProps {
 
 /** The altitude, as large as fits across the screen. */
 export function AltitudeFigure({ largestSize }: AltitudeFigureProps) {
-  const { figure, unit } = useAppSelector(selectAltitudeTexts);
+  const { figure, unit = '' } = useAppSelector(selectAltitudeTexts);
   const roomWidth = useWindowDimensions().width - 2 * SPACE.l;
 
   const digits = figure.replaceAll(',', '').length;

@@ -7,6 +7,7 @@ import { SPACE } from '@/constants/layout';
 import { selectAltitude, selectAltitudeAge, selectNoAltitudeReason } from '@/features/altimeter';
 import { AltitudeFigure } from '@/features/altimeter/components/altitude-figure';
 import { selectCoordinateTexts, selectNoFixReason } from '@/features/position';
+import { selectUnits } from '@/features/settings';
 import { formatDateTime, selectNow } from '@/features/shared';
 import { Contours } from '@/features/shared/components/contours';
 import { Figure } from '@/features/shared/components/figure';
@@ -21,7 +22,7 @@ function selectTexts(state: RootState) {
     decimal: coordinates?.decimal ?? 'No position',
     dms: coordinates?.dms ?? selectNoFixReason(state),
     positionAge: coordinates?.age ?? null,
-    timestamp: formatDateTime(selectNow(state)),
+    timestamp: formatDateTime(selectNow(state), selectUnits(state)),
   };
 }
 

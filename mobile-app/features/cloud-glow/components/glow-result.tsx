@@ -33,7 +33,7 @@ export function GlowResult() {
             .filter(Boolean)
             .join(' · ')}
         </Caption>
-        <Caption>Forecast from {formatDateTime(fetchedAt)}</Caption>
+        <Caption>Forecast from {formatDateTime(fetchedAt, units)}</Caption>
       </View>
       {days.map((day) => (
         <DayCard key={day.date} day={day} />

@@ -25,7 +25,7 @@ test('walking 10 minutes, pausing 20 and walking 10 is 20 minutes at 4.3 km/h', 
     TOTALS.map(({ label, format }) => [label, format(app.select(selectHike), METRIC)]),
   );
 
-  expect(totals).toMatchObject({ Time: '0:20:00', 'Average speed': '4.3 km/h' });
+  expect(totals).toMatchObject({ Time: { value: '0:20:00' }, 'Average speed': { value: '4.3' } });
 });
 
 test('a lift ridden while paused counts nothing', async () => {

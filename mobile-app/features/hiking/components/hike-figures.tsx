@@ -8,7 +8,7 @@ import { selectSpeedTile, TOTALS } from '../hiking-texts';
 const TILES = TOTALS.map(({ label, format }) => {
   const select: TileSelector = (state) => {
     const session = selectHike(state);
-    return { label, value: session ? format(session, selectUnits(state)) : DASH };
+    return session ? { label, ...format(session, selectUnits(state)) } : { label, value: DASH };
   };
   return { label, select };
 });

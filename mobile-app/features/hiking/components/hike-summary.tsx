@@ -24,7 +24,9 @@ export function HikeSummary({ sessionId }: HikeSummaryProps) {
   const { session, altitudes, stepMs } = summary;
   return (
     <>
-      <Panel title={`${ACTIVITY_NAMES[session.activity]}, ${formatDateTime(session.startTs)}`}>
+      <Panel
+        title={`${ACTIVITY_NAMES[session.activity]}, ${formatDateTime(session.startTs, units)}`}
+      >
         {altitudes.length > 0 ? (
           <AltitudeChart altitudes={altitudes} longestGapMs={3 * stepMs} />
         ) : (
@@ -33,7 +35,7 @@ export function HikeSummary({ sessionId }: HikeSummaryProps) {
       </Panel>
       <Row>
         {TOTALS.map(({ label, format }) => (
-          <Tile key={label} label={label} value={format(session, units)} />
+          <Tile key={label} label={label} {...format(session, units)} />
         ))}
       </Row>
     </>

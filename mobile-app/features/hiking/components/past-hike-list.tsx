@@ -27,7 +27,7 @@ export function PastHikeList({ onOpen }: PastHikeListProps) {
       renderItem={({ item: { id, startTs, distanceM, gainM, elapsedMs } }) => (
         <Panel padding="none">
           <ListRow
-            title={formatDateTime(startTs)}
+            title={formatDateTime(startTs, units)}
             description={`${formatDistance(distanceM, units)} · ${formatLength(gainM, units)} up · ${formatSpan(elapsedMs)}`}
             onPress={() => onOpen(id)}
           />

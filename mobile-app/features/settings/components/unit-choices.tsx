@@ -1,16 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { type Units, unitsSchema } from '@/features/shared';
 import { ListGroup } from '@/features/shared/components/list-group';
 import { ListRow } from '@/features/shared/components/list-row';
 import { Segments } from '@/features/shared/components/segments';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
-import { selectUnits, settingsChanged } from '../settings-slice';
+import { selectUnits, unitsChosen } from '../settings-slice';
 
-const QUANTITIES: { quantity: keyof Units; title: string; prefix: string }[] = [
-  { quantity: 'length', title: 'Height', prefix: '' },
-  { quantity: 'temperature', title: 'Temperature', prefix: '°' },
-  { quantity: 'pressure', title: 'Pressure', prefix: '' },
-];
+const QUANTITIES = [
+  { quantity: 'length', title: 'Height', options: ['m', 'ft'], prefix: '' },
+  { quantity: 'temperature', title: 'Temperature', options: ['C', 'F'], prefix: '°' },
+  { quantity: 'pressure', title: 'Pressure', options: ['hPa', 'inHg'], prefix: '' },
+] as const;
 
 export function UnitChoices() {
   const dispatch = useAppDispatch();
@@ -18,21 +17,19 @@ export function UnitChoices() {
 
   return (
     <ListGroup title="Units">
-      {QUANTITIES.map(({ quantity, title, prefix }) => (
+      {QUANTITIES.map(({ quantity, title, options, prefix }) => (
         <ListRow
           key={quantity}
           title={title}
           end={
             <View style={styles.segments}>
               <Segments
-                choices={unitsSchema.shape[quantity].options.map((value) => ({
+                choices={options.map((value) => ({
                   value,
                   label: prefix + value,
                 }))}
                 chosen={units[quantity]}
-                onChoose={(unit) =>
-                  dispatch(settingsChanged({ units: { ...units, [quantity]: unit } }))
-                }
+                onChoose={(unit) => dispatch(unitsChosen({ [quantity]: unit }))}
               />
             </View>
           }

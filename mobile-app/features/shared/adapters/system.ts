@@ -5,6 +5,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 import type { System } from '@/features/shared/device';
 import { setScreenKeptOn } from './keep-awake';
+import { getLocale } from './locale';
 
 const VIBRATIONS = {
   tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
@@ -13,6 +14,8 @@ const VIBRATIONS = {
 };
 
 export const system: System = {
+  getLocale,
+
   async getBatteryPct() {
     const fraction = await getBatteryLevelAsync();
     return fraction < 0 ? null : Math.round(fraction * 100);

@@ -14,9 +14,9 @@ interface TileProps extends TileText {
   isLarge?: boolean;
 }
 
-export function Tile({ label, value, caption, isStale = false, isLarge = false }: TileProps) {
+export function Tile({ label, value, unit, caption, isStale = false, isLarge = false }: TileProps) {
   const { background, text, mutedText } = usePalette();
-  const [number, ...unit] = value.split(' ');
+  const spokenValue = unit === undefined ? value : `${value} ${unit}`;
   const size = isLarge ? FIGURE_SIZE.large : FIGURE_SIZE.medium;
   const color = isStale ? mutedText : text;
 
@@ -24,7 +24,7 @@ export function Tile({ label, value, caption, isStale = false, isLarge = false }
     <Panel
       padding="tight"
       accessible
-      aria-label={[label, value, caption].filter(Boolean).join(', ')}
+      aria-label={[label, spokenValue, caption].filter(Boolean).join(', ')}
       style={[
         !isLarge && styles.inRow,
         isStale && [styles.stale, { backgroundColor: background, borderColor: mutedText }],
@@ -32,9 +32,9 @@ export function Tile({ label, value, caption, isStale = false, isLarge = false }
     >
       <Label>{label}</Label>
       <Figure size={size} color={color}>
-        {number}
-        {unit.length > 0 && (
-          <Figure size={size * UNIT_SCALE} color={mutedText}>{` ${unit.join(' ')}`}</Figure>
+        {value}
+        {unit !== undefined && (
+          <Figure size={size * UNIT_SCALE} color={mutedText}>{` ${unit}`}</Figure>
         )}
       </Figure>
       {caption !== undefined && <Caption>{caption}</Caption>}

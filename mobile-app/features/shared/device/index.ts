@@ -3,6 +3,7 @@ import type { Billing } from './billing';
 import type { BackgroundGps, Barometer, Gps, HeadingSensor, VectorSensor } from './sensors';
 import type { KeyValueStorage, SqlDriver } from './storage';
 import type {
+  Build,
   Clock,
   Lifecycle,
   Log,
@@ -41,5 +42,5 @@ export interface Adapters {
   messaging: Messaging;
   system: System;
   log: Log;
-  communityUrl: string | null;
+  build: Build;
 }

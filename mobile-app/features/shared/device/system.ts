@@ -47,7 +47,29 @@ export interface Messaging {
   openShareSheet(text: string): Promise<void>;
 }
 
+/** The phone's regional settings. */
+export interface Locale {
+  /** A country code such as "CH". */
+  region: string | null;
+  usesFeet: boolean;
+  usesFahrenheit: boolean;
+  uses24HourClock: boolean;
+  /** A name such as "Europe/Zurich". */
+  timeZone: string | null;
+}
+
+/** What was fixed when the app was built. An address that was not set is null. */
+export interface Build {
+  version: string;
+  communityUrl: string | null;
+  privacyUrl: string | null;
+  termsUrl: string | null;
+  /** The app store's page for managing a subscription. */
+  subscriptionsUrl: string | null;
+}
+
 export interface System {
+  getLocale(): Locale;
   /** A whole number from 0 to 100, or null when unknown. */
   getBatteryPct(): Promise<number | null>;
   setScreenKeptOn(isKeptOn: boolean): Promise<void>;

@@ -4,6 +4,7 @@ export const DASH = '–';
 export interface TileText {
   label: string;
   value: string;
+  unit?: string;
   caption?: string;
   isStale?: boolean;
 }

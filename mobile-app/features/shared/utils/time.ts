@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { z } from 'zod';
+import type { Units } from './units';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -20,9 +21,11 @@ export const isoTime = z.iso.datetime({ offset: true }).transform((text) => Date
 
 export const startOfMinute = (ts: number) => Math.floor(ts / MINUTE_MS) * MINUTE_MS;
 
-export const formatClock = (ts: number) => format(ts, 'HH:mm');
+export const formatClock = (ts: number, units: Units) =>
+  format(ts, units.clock === '24h' ? 'HH:mm' : 'h:mm a');
 
-export const formatDateTime = (ts: number) => format(ts, 'd MMM yyyy, HH:mm');
+export const formatDateTime = (ts: number, units: Units) =>
+  `${format(ts, 'd MMM yyyy')}, ${formatClock(ts, units)}`;
 
 /** As "40 s", "12 min", "3 h 5 min" or "4 days". */
 export function formatSpan(spanMs: number): string {

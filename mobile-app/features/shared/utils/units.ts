@@ -1,15 +1,22 @@
-import { z } from 'zod';
+import type { Locale } from '../device';
 import { formatNumber } from './numbers';
 
-export const unitsSchema = z.object({
-  length: z.enum(['m', 'ft']),
-  temperature: z.enum(['C', 'F']),
-  pressure: z.enum(['hPa', 'inHg']),
+/** How figures and times are written. */
+export interface Units {
+  length: 'm' | 'ft';
+  temperature: 'C' | 'F';
+  pressure: 'hPa' | 'inHg';
+  clock: '24h' | '12h';
+}
+
+export const METRIC: Units = { length: 'm', temperature: 'C', pressure: 'hPa', clock: '24h' };
+
+export const unitsOfLocale = ({ usesFeet, usesFahrenheit, uses24HourClock }: Locale): Units => ({
+  length: usesFeet ? 'ft' : 'm',
+  temperature: usesFahrenheit ? 'F' : 'C',
+  pressure: usesFeet ? 'inHg' : 'hPa',
+  clock: uses24HourClock ? '24h' : '12h',
 });
-
-export type Units = z.infer<typeof unitsSchema>;
-
-export const METRIC: Units = { length: 'm', temperature: 'C', pressure: 'hPa' };
 
 export const METRES_PER = { m: 1, ft: 0.3048, km: 1000, mi: 1609.344 };
 const HPA_PER = { hPa: 1, inHg: 33.8639 };
@@ -18,26 +25,54 @@ export const inLengthUnit = (metres: number, units: Units) => metres / METRES_PE
 
 export const inPressureUnit = (hpa: number, units: Units) => hpa / HPA_PER[units.pressure];
 
+/** A figure and its unit, kept apart so that a tile can set them in different sizes. */
+export interface Quantity {
+  value: string;
+  unit: string;
+}
+
+export const lengthQuantity = (metres: number, units: Units): Quantity => ({
+  value: formatNumber(inLengthUnit(metres, units)),
+  unit: units.length,
+});
+
+export function distanceQuantity(metres: number, units: Units, decimals = 2): Quantity {
+  const unit = units.length === 'm' ? 'km' : 'mi';
+  return { value: formatNumber(metres / METRES_PER[unit], decimals), unit };
+}
+
+export function speedQuantity(speedMps: number, units: Units): Quantity {
+  const metresPerHour = speedMps * 3600;
+  return units.length === 'm'
+    ? { value: formatNumber(metresPerHour / METRES_PER.km, 1), unit: 'km/h' }
+    : { value: formatNumber(metresPerHour / METRES_PER.mi, 1), unit: 'mph' };
+}
+
+export const temperatureQuantity = (celsius: number, units: Units): Quantity => ({
+  value: formatNumber(units.temperature === 'C' ? celsius : celsius * 1.8 + 32),
+  unit: `°${units.temperature}`,
+});
+
+export const pressureQuantity = (hpa: number, units: Units): Quantity => ({
+  value: inPressureUnit(hpa, units).toFixed(units.pressure === 'hPa' ? 1 : 2),
+  unit: units.pressure,
+});
+
+const inWords = ({ value, unit }: Quantity) => `${value} ${unit}`;
+
 export const formatLength = (metres: number, units: Units) =>
-  `${formatNumber(inLengthUnit(metres, units))} ${units.length}`;
+  inWords(lengthQuantity(metres, units));
 
 export const formatMargin = (metres: number, units: Units) =>
   `±${formatLength(Math.max(1, metres), units)}`;
 
-export function formatDistance(metres: number, units: Units, decimals = 2): string {
-  const unit = units.length === 'm' ? 'km' : 'mi';
-  return `${formatNumber(metres / METRES_PER[unit], decimals)} ${unit}`;
-}
+export const formatDistance = (metres: number, units: Units, decimals?: number) =>
+  inWords(distanceQuantity(metres, units, decimals));
 
-export function formatSpeed(speedMps: number, units: Units): string {
-  const metresPerHour = speedMps * 3600;
-  return units.length === 'm'
-    ? `${formatNumber(metresPerHour / METRES_PER.km, 1)} km/h`
-    : `${formatNumber(metresPerHour / METRES_PER.mi, 1)} mph`;
-}
+export const formatSpeed = (speedMps: number, units: Units) =>
+  inWords(speedQuantity(speedMps, units));
 
 export const formatTemperature = (celsius: number, units: Units) =>
-  `${formatNumber(units.temperature === 'C' ? celsius : celsius * 1.8 + 32)} °${units.temperature}`;
+  inWords(temperatureQuantity(celsius, units));
 
-export const formatPressure = (hpa: number, units: Units) =>
-  `${inPressureUnit(hpa, units).toFixed(units.pressure === 'hPa' ? 1 : 2)} ${units.pressure}`;
+export const formatPressure = (hpa: number, units: Units) => inWords(pressureQuantity(hpa, units));

@@ -33,7 +33,7 @@ export function writeSosText({ now, fix, altitude, batteryPct, note }: SosFacts)
   const whereabouts = [
     describePosition(fix, now),
     altitude && `altitude ${formatAltitude(altitude, METRIC)}${ageIfOld(altitude.sensedTs, now)}`,
-    `at ${formatClock(now)}.`,
+    `at ${formatClock(now, METRIC)}.`,
   ];
   const sentences = [
     'SOS. I need help.',

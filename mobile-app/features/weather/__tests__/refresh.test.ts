@@ -52,7 +52,7 @@ test.each([
 
   await app.relaunch({ hoursLater });
 
-  expect(app.select(selectFeelsLikeTile)).toMatchObject({ value: '−4 °C', ...tile });
+  expect(app.select(selectFeelsLikeTile)).toMatchObject({ value: '−4', unit: '°C', ...tile });
 });
 
 test.each([
@@ -63,7 +63,7 @@ test.each([
   app.backend.answer = async () => response;
 
   expect(await app.dispatch(refreshWeather())).toBe('failed');
-  expect(app.select(selectFeelsLikeTile).value).toBe('−4 °C');
+  expect(app.select(selectFeelsLikeTile).value).toBe('−4');
 });
 
 test('a value that the forecast lacks is a dash, not 0', async () => {

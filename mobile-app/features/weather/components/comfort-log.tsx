@@ -61,7 +61,7 @@ export function ComfortLog() {
       renderItem={({ item }) => (
         <ListRow
           title={`${RATINGS.find(({ value }) => value === item.rating)?.label ?? ''} at ${formatTemperature(item.feelsC, units)}`}
-          description={formatDateTime(item.ts)}
+          description={formatDateTime(item.ts, units)}
           end={
             <DeleteAction
               what="this entry"
