@@ -8,6 +8,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { FIGURE_FONT } from '@/constants/typography';
+import { useAlertToasts } from '@/features/alerts/hooks/use-alert-toasts';
 import { useChosenTheme } from '@/features/settings/hooks/use-chosen-theme';
 import { selectIsReady } from '@/features/shared';
 import { ToastHost } from '@/features/shared/components/toast';
@@ -28,6 +29,7 @@ function ThemedApp({ onShown }: Pick<HypsoAppProps, 'onShown'>) {
     [FIGURE_FONT]: BarlowSemiCondensed_600SemiBold,
     ...MaterialCommunityIcons.font,
   });
+  useAlertToasts();
   if (!isReady || !(hasFonts || fontError)) return null;
 
   return (

@@ -13,6 +13,7 @@ export type PlainRoute =
   | 'Weather'
   | 'WeatherTrend'
   | 'Theme'
+  | 'Alerts'
   | 'Profile'
   | 'SkinType'
   | 'ComfortLog'

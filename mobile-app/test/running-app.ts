@@ -1,7 +1,9 @@
 import { setImmediate as pendingWork } from 'node:timers/promises';
+import { ALERT_RULES } from '@/app/alert-rules';
 import { startApp } from '@/app/start-app';
 import { connect, createPhone, sense } from '@/dev/headless/phone';
 import { selectShown } from '@/dev/replay/shown';
+import { selectShownMessage } from '@/features/alerts/alerts-slice';
 import { verifyEntitlement } from '@/features/pro';
 import { purchasePlan } from '@/features/pro/services/billing-service';
 import { createFakeBackend } from './fakes/backend';
@@ -46,6 +48,16 @@ export async function runApp({
     select: (selector) => selector(app.store.getState()),
     shown: () => app.select(selectShown),
     alerts: (type) => fakes.notifier.shown.filter((alert) => !type || alert.type === type),
+
+    /** The strip's message for each kind that it shows. */
+    strip() {
+      const state = app.store.getState();
+      const messages = Object.entries(ALERT_RULES).map(([kind, rule]) => [
+        kind,
+        selectShownMessage(state, kind, rule),
+      ]);
+      return Object.fromEntries(messages.filter(([, message]) => message !== null));
+    },
 
     async dispatch(action) {
       const result = await app.store.dispatch(action);

@@ -37,7 +37,7 @@ describe('what format 1 stored', () => {
     expect(app.store.getState()).toMatchObject({
       contacts: [{ name: 'Hut', phone: '+41791234567' }],
       weather: { comfortEntries: [{ feelsC: -4, rating: -1 }] },
-      alerts: { altitudeRisk: { value: 2 } },
+      alerts: { latest: { altitudeRisk: { value: 2 } } },
     });
   });
 

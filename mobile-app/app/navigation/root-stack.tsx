@@ -4,6 +4,7 @@ import { DURATION_MS } from '@/constants/motion';
 import { selectIsOnboarded } from '@/features/settings';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
 import { AboutScreen } from '../screens/about-screen';
+import { AlertsScreen } from '../screens/alerts-screen';
 import { AltitudeSafetyScreen } from '../screens/altitude-safety-screen';
 import { CalibrationScreen } from '../screens/calibration-screen';
 import { CheckInScreen } from '../screens/check-in-screen';
@@ -53,6 +54,7 @@ export function RootStack() {
         <Stack.Screen name="Weather" component={WeatherScreen} />
         <Stack.Screen name="WeatherTrend" component={WeatherTrendScreen} />
         <Stack.Screen name="Theme" component={ThemeScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="SkinType" component={SkinTypeScreen} />
         <Stack.Screen name="ComfortLog" component={ComfortLogScreen} />

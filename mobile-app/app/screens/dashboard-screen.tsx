@@ -21,6 +21,7 @@ import { RiskCard } from '@/features/sickness-risk/components/risk-card';
 import { SosButton } from '@/features/sos/components/sos-button';
 import { selectFeelsLikeTile, selectUvTile } from '@/features/weather';
 import { PlaceName } from '@/features/weather/components/place-name';
+import { ALERT_RULES } from '../alert-rules';
 import { askForBarometer, enableLocation } from '../services/permissions';
 
 const SLOT_TILES = {
@@ -49,7 +50,7 @@ export function DashboardScreen() {
       <DashboardBackdrop />
       <Screen isTab title={<PlaceName />} actions={actions}>
         <AltitudeHero onCalibrate={() => navigation.navigate('Calibration')} />
-        <AlertStrip />
+        <AlertStrip rules={ALERT_RULES} leaveOut="altitudeRisk" />
         <LocationNotice onEnable={() => void dispatch(enableLocation())} />
         <BarometerNotice onAsk={() => void dispatch(askForBarometer())} />
         <FaultNotices />

@@ -17,6 +17,7 @@ import { Screen } from '@/features/shared/components/screen';
 import { useAppNavigation } from '@/features/shared/hooks/use-app-navigation';
 import { useAppDispatch } from '@/features/shared/hooks/use-store';
 import { SosButton } from '@/features/sos/components/sos-button';
+import { ALERT_RULES } from '../alert-rules';
 import { enableLocation } from '../services/permissions';
 
 export function HikingScreen() {
@@ -24,7 +25,7 @@ export function HikingScreen() {
   const navigation = useAppNavigation();
   return (
     <Screen title="Hiking" actions={<SosButton />}>
-      <AlertStrip />
+      <AlertStrip rules={ALERT_RULES} />
       <LocationNotice onEnable={() => void dispatch(enableLocation())} />
       <FaultNotices />
       <HikeFigures />

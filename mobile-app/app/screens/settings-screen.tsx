@@ -41,6 +41,7 @@ export function SettingsScreen() {
           onPress={opens('Theme')}
         />
         <ListRow icon="tune-vertical" title="Altitude calibration" onPress={opens('Calibration')} />
+        <ListRow icon="bell-outline" title="Alerts" onPress={opens('Alerts')} />
       </ListGroup>
       <UnitChoices />
       <ListGroup title="SOS">

@@ -1,5 +1,6 @@
+import { watchAlerts } from '@/features/alerts';
 import { measureFix, measurePressure } from '@/features/altimeter';
-import { countIntoHike, selectIsRecording, watchPace } from '@/features/hiking';
+import { countIntoHike, selectIsRecording } from '@/features/hiking';
 import {
   fixArrived,
   positionFixed,
@@ -7,7 +8,6 @@ import {
   selectFix,
   toSeaLevelFix,
 } from '@/features/position';
-import { watchPressureJump, watchTrend } from '@/features/pressure';
 import {
   clamp,
   type DeviceFix,
@@ -17,8 +17,8 @@ import {
   selectNow,
   timePassed,
 } from '@/features/shared';
-import { watchRisk } from '@/features/sickness-risk';
 import { refreshWeatherIfDue } from '@/features/weather';
+import { ALERT_RULES } from '../alert-rules';
 import type { AppThunk } from '../store-types';
 import { storeReadingIfDue } from './storage';
 
@@ -44,10 +44,7 @@ export const takeSample =
 
     dispatch(countIntoHike(fix ?? null));
 
-    dispatch(watchRisk());
-    dispatch(watchPace());
-    dispatch(watchPressureJump());
-    dispatch(watchTrend());
+    dispatch(watchAlerts(ALERT_RULES));
 
     return dispatch(storeReadingIfDue());
   };

@@ -1,4 +1,4 @@
-import { deleteAlertsBefore, restoreAlerts } from '@/features/alerts';
+import { deleteAlertsBefore, restoreAlerts, savedAlerts } from '@/features/alerts';
 import {
   deleteLooseReadingsBefore,
   recordReading,
@@ -31,7 +31,7 @@ import {
   selectNow,
   stateStored,
 } from '@/features/shared';
-import { restoreAlertedLevel, savedRisk, writeAlertedLevel } from '@/features/sickness-risk';
+import { savedRisk } from '@/features/sickness-risk';
 import { restoreContacts } from '@/features/sos';
 import { restoreComfortLog, savedWeather } from '@/features/weather';
 import type { AppStore, AppThunk, RootState } from '../store-types';
@@ -40,6 +40,7 @@ const SAVED_SLICES = [
   savedEntitlement,
   savedSettings,
   savedProfile,
+  savedAlerts,
   savedRisk,
   savedHiking,
   savedWeather,
@@ -66,12 +67,7 @@ function isReadingDue(state: RootState): boolean {
 /** One transaction holds the reading and all that is needed to carry on from it after a kill. */
 export const storeReading = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const state = getState();
-  const statements = [
-    ...writeHike(state),
-    writeCalibration(state),
-    writeLastFix(state),
-    writeAlertedLevel(state),
-  ];
+  const statements = [...writeHike(state), writeCalibration(state), writeLastFix(state)];
 
   const reading = selectReading(state);
   const session = selectIsRecording(state) ? selectHike(state) : null;
@@ -94,7 +90,6 @@ export const restoreEverything =
       dispatch(restoreHistory()),
       dispatch(restoreLastFix()),
       dispatch(restoreAlerts()),
-      dispatch(restoreAlertedLevel()),
       dispatch(restoreHike()),
       dispatch(restoreContacts()),
       dispatch(restoreComfortLog()),

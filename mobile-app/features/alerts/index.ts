@@ -1,4 +1,10 @@
-export { alertsSlice } from './alerts-slice';
+export {
+  type AlertRule,
+  type AlertRules,
+  alertsSlice,
+  savedAlerts,
+  selectLatestAlerts,
+} from './alerts-slice';
 export { deleteAlertsBefore } from './repositories/alert-repository';
-export { raiseAlert, reportCondition, restoreAlerts } from './services/alert-service';
-export type { Finding } from './utils/alert';
+export { restoreAlerts, watchAlerts } from './services/alert-service';
+export type { Finding } from './utils/condition';

@@ -1,1 +1,1 @@
-export * from './services/pressure-service';
+export * from './alert-rules';

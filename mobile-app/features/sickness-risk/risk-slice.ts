@@ -5,20 +5,12 @@ import { selectActiveProfile } from '@/features/settings';
 import { createAppSelector, mergeRestored, restoredAction } from '@/features/shared';
 import { assess } from './utils/assessment';
 import { type Answer, summariseLastDay } from './utils/last-day';
-import type { RiskLevel } from './utils/risk';
-
-export interface AlertedLevel {
-  level: RiskLevel;
-  /** When the user was last at that level. */
-  reachedTs: number;
-}
 
 interface RiskState {
   answer: Answer | null;
-  alerted: AlertedLevel | null;
 }
 
-const initialState: RiskState = { answer: null, alerted: null };
+const initialState: RiskState = { answer: null };
 
 export const riskSlice = createSlice({
   name: 'risk',
@@ -26,9 +18,6 @@ export const riskSlice = createSlice({
   reducers: {
     yesterdayAnswered(state, { payload }: PayloadAction<Answer>) {
       state.answer = payload;
-    },
-    alertedLevelReached(state, { payload }: PayloadAction<AlertedLevel>) {
-      state.alerted = payload;
     },
   },
   extraReducers: (builder) => builder.addCase(restoredAction('risk'), mergeRestored),
@@ -41,7 +30,7 @@ export const savedRisk = {
   }),
 };
 
-export const { yesterdayAnswered, alertedLevelReached } = riskSlice.actions;
+export const { yesterdayAnswered } = riskSlice.actions;
 
 export const selectLastDay = createAppSelector(
   [selectHistory, (state) => state.risk.answer, selectThisMinute],

@@ -10,12 +10,19 @@ import { inHumidityWindow } from './utils/weather-alerts';
 interface WeatherState {
   /** The latest snapshot comes last, after those that the humidity alert compares it with. */
   snapshots: WeatherSnapshot[];
+  /** When the latest snapshot came, or null if it is from before this launch. */
+  arrivedTs: number | null;
   lastRequest: { id: string; ts: number } | null;
   /** Newest first. */
   comfortEntries: ComfortEntry[];
 }
 
-const initialState: WeatherState = { snapshots: [], lastRequest: null, comfortEntries: [] };
+const initialState: WeatherState = {
+  snapshots: [],
+  arrivedTs: null,
+  lastRequest: null,
+  comfortEntries: [],
+};
 
 export const weatherSlice = createSlice({
   name: 'weather',
@@ -24,8 +31,10 @@ export const weatherSlice = createSlice({
     weatherRequested(state, { payload }: PayloadAction<WeatherState['lastRequest']>) {
       state.lastRequest = payload;
     },
-    snapshotArrived(state, { payload }: PayloadAction<WeatherSnapshot>) {
-      state.snapshots = [...inHumidityWindow(state.snapshots, payload), payload];
+    snapshotArrived(state, { payload }: PayloadAction<{ snapshot: WeatherSnapshot; now: number }>) {
+      const { snapshot, now } = payload;
+      state.snapshots = [...inHumidityWindow(state.snapshots, snapshot), snapshot];
+      state.arrivedTs = now;
     },
     comfortEntriesLoaded(state, { payload }: PayloadAction<ComfortEntry[]>) {
       state.comfortEntries = payload;

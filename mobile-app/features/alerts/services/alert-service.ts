@@ -1,17 +1,18 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { AppThunk } from '@/app/store-types';
+import type { AppThunk, RootState } from '@/app/store-types';
 import { attempt, load, save, selectNow } from '@/features/shared';
-import { alertChanged, selectLatestAlert } from '../alerts-slice';
-import { alertsBetween, writeAlert } from '../repositories/alert-repository';
 import {
-  type Alert,
-  ALERT_TITLES,
-  type AlertType,
-  type Finding,
-  isSilenced,
-  isWaiting,
-  LONGEST_DISMISSAL_MS,
-} from '../utils/alert';
+  alertChanged,
+  type AlertRules,
+  notificationFailed,
+  selectLatestAlerts,
+  selectOngoingAlert,
+  selectSwitchedOff,
+} from '../alerts-slice';
+import { alertsBetween, writeAlert } from '../repositories/alert-repository';
+import { type Alert, callsForNotification, isWaiting, LONGEST_SPELL_MS } from '../utils/alert';
+import { ALERT_KINDS, ALERT_TITLES, type AlertKind, typeOfKind } from '../utils/alert-kinds';
+import { type Finding, holds } from '../utils/condition';
 
 const keep =
   (alert: Alert): AppThunk =>
@@ -20,47 +21,84 @@ const keep =
     void dispatch(save(writeAlert(alert)));
   };
 
-/** Raises an alert once, unless its type is still waiting. Returns whether it fired. */
-export const raiseAlert =
-  (type: AlertType, { value, message }: Finding): AppThunk<boolean> =>
-  (dispatch, getState) => {
-    const ts = selectNow(getState());
-    if (isWaiting(selectLatestAlert(getState(), type), ts)) return false;
-
-    dispatch(keep({ id: nanoid(), type, ts, value, message, isDismissed: false, isOngoing: true }));
-    const notice = { type, title: ALERT_TITLES[type], message };
-    void dispatch(attempt('notify', ({ notifier }) => notifier.notify(notice)));
-    return true;
-  };
-
-/**
- * Takes what a rule found, or null once its condition has cleared. The alert repeats while the
- * condition lasts. Once dismissed, it stays quiet until the condition has cleared.
- */
-export const reportCondition =
-  (type: AlertType, finding: Finding | null): AppThunk =>
-  (dispatch, getState) => {
-    const latest = selectLatestAlert(getState(), type);
-    if (!finding) {
-      if (latest?.isOngoing) dispatch(keep({ ...latest, isOngoing: false }));
-      return;
-    }
-    if (latest && isSilenced(latest, selectNow(getState()))) return;
-
-    const hasFired = dispatch(raiseAlert(type, finding));
-    const hasReturned = !hasFired && latest && !latest.isOngoing && !latest.isDismissed;
-    if (hasReturned) dispatch(keep({ ...latest, isOngoing: true }));
-  };
-
 export const canNotify =
   (): AppThunk<Promise<boolean>> =>
   (_dispatch, _getState, { notifier }) =>
     notifier.isAllowed().catch(() => false);
 
-export const dismissAlert = (alert: Alert) => keep({ ...alert, isDismissed: true });
+const notify =
+  (alert: Alert): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    const { kind, message } = alert;
+    const notice = { type: typeOfKind(kind), title: ALERT_TITLES[kind], message };
+    const isHandedOver = await dispatch(
+      attempt('notify', ({ notifier }) => notifier.notify(notice)),
+    );
+    const isShown = isHandedOver && (await dispatch(canNotify()));
+    if (!isShown) dispatch(notificationFailed(alert));
+  };
+
+const newSpell = (state: RootState, kind: AlertKind, { value, message }: Finding): Alert => ({
+  id: nanoid(),
+  kind,
+  ts: selectNow(state),
+  value,
+  message,
+  firedTs: selectLatestAlerts(state)[kind]?.firedTs ?? null,
+  timesFired: 0,
+  isDismissed: false,
+  isOngoing: true,
+});
+
+const followFinding =
+  (kind: AlertKind, finding: Finding): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const now = selectNow(state);
+    const ongoing = selectOngoingAlert(state, kind);
+    const alert = ongoing ?? newSpell(state, kind, finding);
+
+    const latestAlerts = Object.values(selectLatestAlerts(state));
+    if (callsForNotification(alert, finding) && !isWaiting(kind, latestAlerts, now)) {
+      const fired: Alert = {
+        ...alert,
+        ts: now,
+        value: finding.value,
+        message: finding.message,
+        firedTs: now,
+        timesFired: alert.timesFired + 1,
+        isDismissed: false,
+      };
+      dispatch(keep(fired));
+      void dispatch(notify(fired));
+    } else if (!ongoing) {
+      dispatch(keep(alert));
+    }
+  };
+
+const changeOngoing =
+  (kind: AlertKind, change: Partial<Alert>): AppThunk =>
+  (dispatch, getState) => {
+    const alert = selectOngoingAlert(getState(), kind);
+    if (alert) dispatch(keep({ ...alert, ...change }));
+  };
+
+export const dismissAlert = (kind: AlertKind) => changeOngoing(kind, { isDismissed: true });
+
+/** Asks every rule, and begins, repeats or ends its alert. */
+export const watchAlerts =
+  (rules: AlertRules): AppThunk =>
+  (dispatch, getState) => {
+    for (const kind of ALERT_KINDS) {
+      const state = getState();
+      const condition = selectSwitchedOff(state).includes(kind) ? 'clear' : rules[kind](state);
+      if (holds(condition)) dispatch(followFinding(kind, condition));
+      if (condition === 'clear') dispatch(changeOngoing(kind, { isOngoing: false }));
+    }
+  };
 
 export const restoreAlerts = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const now = selectNow(getState());
-  const alerts = await dispatch(load(alertsBetween(now - LONGEST_DISMISSAL_MS, now)));
+  const alerts = await dispatch(load(alertsBetween(now - LONGEST_SPELL_MS, now)));
   for (const alert of alerts) dispatch(alertChanged(alert));
 };

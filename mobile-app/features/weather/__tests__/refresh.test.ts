@@ -90,11 +90,16 @@ describe('alerts', () => {
     [{ windMs: 14 }, ['wind']],
     [{ uvi: 8 }, ['uv']],
   ])('%j raises %j', async (weather, types) => {
-    expect((await runOnline(weather)).alerts().map(({ type }) => type)).toEqual(types);
+    const app = await runOnline(weather);
+
+    await app.pass({ seconds: 1 });
+
+    expect(app.alerts().map(({ type }) => type)).toEqual(types);
   });
 
   test('are not raised again from a cached snapshot', async () => {
     const app = await runOnline({ windMs: 20 });
+    await app.pass({ seconds: 1 });
     app.phone.isOnline = false;
 
     await app.relaunch({ hoursLater: 1 });
@@ -118,6 +123,7 @@ describe('alerts', () => {
       app.mountain.move({ alongM: northKm * 1000 });
 
       await app.relaunch({ hoursLater });
+      await app.pass({ seconds: 1 });
       await app.pass({ seconds: 1 });
 
       expect(app.alerts('humidity')).toHaveLength(count);

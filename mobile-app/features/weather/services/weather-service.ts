@@ -1,13 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AppThunk } from '@/app/store-types';
-import { reportCondition } from '@/features/alerts';
 import { selectAltitude } from '@/features/altimeter';
 import { selectFix } from '@/features/position';
-import { selectUnits } from '@/features/settings';
 import { attempt, isRecent, MINUTE_MS, selectNow } from '@/features/shared';
 import { getWeather } from '../repositories/weather-api';
-import { isStale, needsRefresh, type WeatherSnapshot } from '../utils/snapshot';
-import { findHumidityShift, findStrongUv, findStrongWind } from '../utils/weather-alerts';
+import { needsRefresh, type WeatherSnapshot } from '../utils/snapshot';
 import { selectSnapshot, snapshotArrived, weatherRequested } from '../weather-slice';
 
 /** With no signal, each try keeps the radio busy for up to 10 s. */
@@ -19,16 +16,10 @@ const USABLE_FIX_MS = 30 * MINUTE_MS;
 const takeSnapshot =
   (answer: WeatherSnapshot): AppThunk =>
   (dispatch, getState) => {
-    const state = getState();
-    const now = selectNow(state);
+    const now = selectNow(getState());
     // The server's clock may be ahead of the phone's.
     const snapshot = { ...answer, fetchedAt: Math.min(answer.fetchedAt, now) };
-    dispatch(snapshotArrived(snapshot));
-    if (isStale(snapshot, now)) return;
-
-    dispatch(reportCondition('wind', findStrongWind(snapshot, selectUnits(state))));
-    dispatch(reportCondition('uv', findStrongUv(snapshot)));
-    dispatch(reportCondition('humidity', findHumidityShift(snapshot, state.weather.snapshots)));
+    dispatch(snapshotArrived({ snapshot, now }));
   };
 
 export const refreshWeather =

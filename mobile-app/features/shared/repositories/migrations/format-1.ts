@@ -1,9 +1,4 @@
-/**
- * The script at index n takes the database from version n to n + 1.
- * A released script never changes: add another.
- */
-export const MIGRATIONS = [
-  `
+export const FORMAT_1 = `
   CREATE TABLE sessions (
     id TEXT PRIMARY KEY,
     activity TEXT NOT NULL,
@@ -67,5 +62,4 @@ export const MIGRATIONS = [
     name TEXT NOT NULL,
     phone TEXT NOT NULL UNIQUE
   );
-  `,
-];
+`;
