@@ -1,64 +1,8 @@
-import { readdirSync } from 'node:fs';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import { configs as typescript } from 'typescript-eslint';
-
-const ROOT = import.meta.dirname;
-const APP = 'mobile-app';
-const TESTS = ['**/__tests__/**', '**/test/**'];
-
-// A feature imports only the foundations before it. The other features never import each other.
-const FOUNDATIONS = ['shared', 'pro', 'settings', 'alerts', 'position', 'altimeter'];
-
-const featureZones = readdirSync(`${ROOT}/${APP}/features`).map((feature) => {
-  const rank = FOUNDATIONS.indexOf(feature);
-  return {
-    target: `${APP}/features/${feature}`,
-    from: `${APP}/features`,
-    except: [feature, ...(rank === -1 ? FOUNDATIONS : FOUNDATIONS.slice(0, rank))],
-    message: 'A feature imports only the features before it. Combine them in a screen.',
-  };
-});
-
-const zones = [
-  ...featureZones,
-  {
-    target: [`${APP}/features`, `${APP}/config`, `${APP}/constants`],
-    from: `${APP}/app`,
-    except: ['store-types.ts'],
-    message: "Only the store's types are imported upward.",
-  },
-  {
-    target: [
-      `${APP}/app`,
-      `${APP}/features/!(shared)/**`,
-      `${APP}/features/shared/*.ts`,
-      `${APP}/features/shared/!(adapters)/**`,
-    ],
-    from: `${APP}/features/shared/adapters`,
-    message: 'Only an entry point imports adapters.',
-  },
-  {
-    target: [`${APP}/app/screens/**`, `${APP}/features/*/{components,hooks}/**`],
-    from: `${APP}/features/*/repositories/**`,
-    message: 'Storage is reached through a service.',
-  },
-  {
-    target: `${APP}/features/*/utils/**`,
-    from: `${APP}/features/*/{components,hooks,services,repositories}/**`,
-    message: 'Rules in utils/ are pure.',
-  },
-  {
-    target: [`${APP}/features/*/*.ts`, `${APP}/features/*/{services,repositories}/**`],
-    from: `${APP}/features/*/{components,hooks}/**`,
-    message: 'Logic runs without React Native.',
-  },
-  {
-    target: [`${APP}/index.ts`, `${APP}/{app,config,constants,features}/**`, 'server/src'],
-    from: [`${APP}/dev`, `${APP}/test`, 'server/dev', 'server/test'],
-    message: 'The product works with dev/ and test/ deleted.',
-  },
-];
+import { boundaries } from './lint/boundaries.mjs';
+import { APP, PRODUCT, ROOT, TESTS } from './lint/paths.mjs';
 
 const NOT_IN_HERMES = 'Hermes may not have it.';
 
@@ -92,11 +36,10 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
-      'import/no-restricted-paths': ['error', { basePath: ROOT, zones }],
     },
   },
   {
-    files: [`${APP}/index.ts`, `${APP}/{app,config,constants,features}/**`],
+    files: [`${APP}/index.ts`, PRODUCT],
     ignores: TESTS,
     rules: {
       'no-console': 'error',
@@ -109,4 +52,5 @@ export default defineConfig(
       ],
     },
   },
+  boundaries,
 );

@@ -1,0 +1,61 @@
+import { logicLibrariesOnly, viewLibrariesOnly } from './libraries.mjs';
+import { APP, PRODUCT, ROOT, TESTS } from './paths.mjs';
+import { noServicesThroughIndex } from './services.mjs';
+import { zones } from './zones.mjs';
+
+const ADAPTERS = `${APP}/features/shared/adapters`;
+const VIEWS = [
+  `${APP}/app/**/*.tsx`,
+  `${APP}/app/{navigation,screens}/**`,
+  `${APP}/constants/**`,
+  `${APP}/features/*/{components,hooks}/**`,
+];
+
+const noClock = [
+  'MemberExpression[object.name="Date"][property.name="now"]',
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+  'CallExpression[callee.name="Date"]',
+].map((selector) => ({
+  selector,
+  message: 'Take the time from the clock adapter, from `selectNow` or as an argument.',
+}));
+
+/** `..` and `../../shared` are indexes too, and would get past the names refused for `@/features`. */
+const noRelativeIndex = {
+  regex: '^\\.\\.(/\\.\\./[^/]+)?(/index)?/?$|^@/features/[^/]+/index$',
+  message: "Import a feature's index as '@/features/name'.",
+};
+
+/** Where two blocks set the same rule for a file, the later one replaces the earlier. */
+export const boundaries = [
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { basePath: ROOT, zones }] },
+  },
+  {
+    files: [PRODUCT],
+    ignores: [...TESTS, `${ADAPTERS}/clock.ts`],
+    rules: { 'no-restricted-syntax': ['error', ...noClock] },
+  },
+  {
+    files: [PRODUCT],
+    ignores: [...TESTS, `${ADAPTERS}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns: logicLibrariesOnly }] },
+  },
+  {
+    files: VIEWS,
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: viewLibrariesOnly }] },
+  },
+  {
+    files: [`${APP}/features/*/utils/**`],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: noServicesThroughIndex, patterns: [...logicLibrariesOnly, noRelativeIndex] },
+      ],
+    },
+  },
+];
