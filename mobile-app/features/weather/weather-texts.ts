@@ -1,13 +1,16 @@
+import { format } from 'date-fns/format';
 import type { RootState } from '@/app/store-types';
 import { selectFix } from '@/features/position';
 import { selectUnits } from '@/features/settings';
 import {
+  createAppSelector,
   DASH,
   formatAge,
   formatNumber,
   speedQuantity,
   temperatureQuantity,
   selectNow,
+  startOfMinute,
   type TileText,
   type Units,
 } from '@/features/shared';
@@ -15,14 +18,23 @@ import { describePlace, isStale } from './utils/snapshot';
 import { uvCategory } from './utils/uv';
 import { selectPersonalFeelsC, selectSnapshot } from './weather-slice';
 
-export const selectPlaceText = (state: RootState) =>
-  describePlace(selectSnapshot(state), selectFix(state), selectUnits(state));
+export function selectPlaceText(state: RootState): string | null {
+  const snapshot = selectSnapshot(state);
+  return snapshot && describePlace(snapshot, selectFix(state), selectUnits(state));
+}
+
+const selectTodayText = createAppSelector([(state) => startOfMinute(selectNow(state))], (now) =>
+  format(now, 'EEE d MMMM'),
+);
+
+export const selectPlaceOrDate = (state: RootState) =>
+  selectPlaceText(state) ?? selectTodayText(state);
 
 const weatherTile =
   (
     label: string,
     select: (state: RootState) => number | null | undefined,
-    format: (value: number, units: Units) => Pick<TileText, 'value' | 'unit'>,
+    write: (value: number, units: Units) => Pick<TileText, 'value' | 'unit'>,
   ) =>
   (state: RootState): TileText => {
     const snapshot = selectSnapshot(state);
@@ -34,7 +46,7 @@ const weatherTile =
     const now = selectNow(state);
     return {
       label,
-      ...format(value, selectUnits(state)),
+      ...write(value, selectUnits(state)),
       caption: `Updated ${formatAge(snapshot.fetchedAt, now)}`,
       isStale: isStale(snapshot, now),
     };

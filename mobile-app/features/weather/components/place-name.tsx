@@ -1,5 +1,5 @@
 import { useAppSelector } from '@/features/shared/hooks/use-store';
-import { selectPlaceText } from '../weather-texts';
+import { selectPlaceOrDate } from '../weather-texts';
 
-/** Bare text, to put inside a heading. */
-export const PlaceName = () => useAppSelector(selectPlaceText);
+/** The place, or today's date while there is none. It is bare text, to put inside a heading. */
+export const PlaceName = () => useAppSelector(selectPlaceOrDate);

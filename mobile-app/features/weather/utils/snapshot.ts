@@ -39,16 +39,16 @@ export const needsRefresh = (snapshot: WeatherSnapshot | null, here: Coordinates
   !isRecent(snapshot.fetchedAt, now, REFRESH_AFTER_MS) ||
   distanceBetweenM(snapshot, here) > ELSEWHERE_M;
 
+/** Where the user is, as "Grindelwald" or "5 km from Grindelwald". Null with no place nearby. */
 export function describePlace(
-  snapshot: WeatherSnapshot | null,
+  snapshot: WeatherSnapshot,
   here: Coordinates | null,
   units: Units,
-): string {
-  if (!snapshot) return 'No data yet';
+): string | null {
+  if (snapshot.placeName === null) return null;
+
   const distanceM = here ? distanceBetweenM(snapshot, here) : 0;
-  const isElsewhere = distanceM > ELSEWHERE_M;
-  if (snapshot.placeName === null) return isElsewhere ? 'No data yet' : 'No settlement nearby';
-  return isElsewhere
+  return distanceM > ELSEWHERE_M
     ? `${formatDistance(distanceM, units, 0)} from ${snapshot.placeName}`
     : snapshot.placeName;
 }
