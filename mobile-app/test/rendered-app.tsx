@@ -45,6 +45,10 @@ export async function go(...names) {
 export const type = (label, text) =>
   settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 
-export const gesture = (testId) => settle(() => fireGestureHandler(getByGestureTestId(testId)));
-
 export const wait = (seconds) => settle(() => jest.advanceTimersByTime(seconds * 1000));
+
+/** Makes a gesture, and then pauses, so that the next one is not taken for a second tap. */
+export async function gesture(testId) {
+  await settle(() => fireGestureHandler(getByGestureTestId(testId)));
+  await wait(1);
+}

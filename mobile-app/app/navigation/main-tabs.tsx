@@ -1,11 +1,13 @@
 import {
+  type BottomTabBarButtonProps,
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '@/config/routes';
+import { ignoringSecondTap } from '@/features/shared/components/second-tap';
 import { usePalette } from '@/features/shared/hooks/use-palette';
 import { CloudGlowScreen } from '../screens/cloud-glow-screen';
 import { DashboardScreen } from '../screens/dashboard-screen';
@@ -16,6 +18,24 @@ import { screenLayout } from './screen-layout';
 const BAR_HEIGHT = 60;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+/** The navigator's own button would take the second tap of a double tap on a screen that closes. */
+function TabButton(props: BottomTabBarButtonProps) {
+  return (
+    <Pressable
+      role={props.role}
+      aria-label={props['aria-label']}
+      aria-selected={props['aria-selected']}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
+      android_ripple={props.android_ripple}
+      onPress={(event) => ignoringSecondTap(() => props.onPress?.(event))(event)}
+      style={props.style}
+    >
+      {props.children}
+    </Pressable>
+  );
+}
 
 const tab = (title: string, icon: string): BottomTabNavigationOptions => ({
   title,
@@ -38,6 +58,7 @@ const tab = (title: string, icon: string): BottomTabNavigationOptions => ({
 export function MainTabs() {
   const options: BottomTabNavigationOptions = {
     headerShown: false,
+    tabBarButton: (props) => <TabButton {...props} />,
     tabBarLabelPosition: 'below-icon',
     tabBarInactiveTintColor: usePalette().mutedText,
     tabBarStyle: { height: BAR_HEIGHT + useSafeAreaInsets().bottom },

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconButton, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, IconButton, Text } from 'react-native-paper';
 import { SPACE, TARGET_SIZE } from '@/constants/layout';
 import { usePalette } from '../hooks/use-palette';
+import { ignoringSecondTap } from './second-tap';
+import { Touchable } from './touchable';
 
 interface ButtonProps {
   label: string;
@@ -24,12 +26,12 @@ export function Button({ label, onPress, kind = 'main', icon, isDisabled = false
   const { ground, ink } = looks[isDisabled ? 'disabled' : kind];
 
   return (
-    <TouchableRipple
+    <Touchable
       borderless
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: ground }]}
     >
       <View style={styles.content}>
@@ -38,7 +40,7 @@ export function Button({ label, onPress, kind = 'main', icon, isDisabled = false
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
@@ -54,7 +56,7 @@ export function IconAction({ icon, label, onPress }: IconActionProps) {
       icon={icon}
       size={22}
       accessibilityLabel={label}
-      onPress={() => onPress()}
+      onPress={ignoringSecondTap(onPress)}
       style={styles.iconAction}
     />
   );

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { RadioButton } from 'react-native-paper';
 import { TARGET_SIZE } from '@/constants/layout';
+import { ignoringSecondTap } from './second-tap';
 
 export interface ChoiceListProps<Value> {
   choices: { value: Value; label: string }[];
@@ -20,7 +21,7 @@ export function ChoiceList<Value extends string | number>({
       label={label}
       value={String(value)}
       status={value === chosen ? 'checked' : 'unchecked'}
-      onPress={() => onChoose(value)}
+      onPress={ignoringSecondTap(() => onChoose(value))}
       style={styles.choice}
     />
   ));

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { SPACE, TARGET_SIZE } from '@/constants/layout';
 import { usePalette } from '../hooks/use-palette';
 import { Body, Caption } from './text';
+import { Touchable } from './touchable';
 
 interface ListRowProps {
   title: string;
@@ -28,9 +29,9 @@ export function ListRow({ title, description, icon, end, onPress }: ListRowProps
   );
   if (!onPress) return row;
   return (
-    <TouchableRipple role="button" onPress={onPress}>
+    <Touchable role="button" onPress={onPress}>
       {row}
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -21,11 +21,7 @@ export function Notice({ title, message, isUrgent = false, action, onDismiss }: 
   const backgroundColor = isUrgent ? palette.dangerTint : palette.cautionTint;
 
   return (
-    <Panel
-      padding="none"
-
-      style={[styles.notice, { backgroundColor, borderColor: accent }]}
-    >
+    <Panel padding="none" style={[styles.notice, { backgroundColor, borderColor: accent }]}>
       <View style={[styles.words, onDismiss && styles.besideDismiss]}>
         <View style={styles.heading}>
           <Icon source={isUrgent ? 'alert' : 'information'} size={18} color={accent} />

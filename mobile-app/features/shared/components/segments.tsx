@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { SPACE, TARGET_SIZE } from '@/constants/layout';
 import { usePalette } from '../hooks/use-palette';
 import type { ChoiceListProps } from './choice-list';
+import { Touchable } from './touchable';
 
 /** A few choices side by side. Paper's segmented buttons are too low for a glove. */
 export function Segments<Value extends string>({
@@ -14,7 +15,7 @@ export function Segments<Value extends string>({
   return (
     <View role="radiogroup" style={[styles.track, { backgroundColor: tint }]}>
       {choices.map(({ value, label }) => (
-        <TouchableRipple
+        <Touchable
           key={value}
           borderless
           role="radio"
@@ -29,7 +30,7 @@ export function Segments<Value extends string>({
           >
             {label}
           </Text>
-        </TouchableRipple>
+        </Touchable>
       ))}
     </View>
   );

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Switch, TouchableRipple } from 'react-native-paper';
+import { Switch } from 'react-native-paper';
 import { SPACE } from '@/constants/layout';
 import { ListRow } from './list-row';
+import { Touchable } from './touchable';
 
 interface SwitchRowProps {
   title: string;
@@ -14,7 +15,7 @@ interface SwitchRowProps {
 /** The whole row is the switch, which makes it a target for a glove. */
 export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps) {
   return (
-    <TouchableRipple
+    <Touchable
       role="switch"
       aria-label={words.title}
       accessibilityHint={words.description}
@@ -24,7 +25,7 @@ export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps) {
       <View aria-hidden style={styles.picture}>
         <ListRow {...words} end={<Switch value={isOn} />} />
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
