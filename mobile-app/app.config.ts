@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { BuildSettings } from '@/config/build-settings';
 
 const NAVY = '#0A1A33';
+const ANDROID_8_API_LEVEL = 26;
 
 // Each variant has its own identifier, so that all three fit on one phone.
 const VARIANTS = {
@@ -39,20 +40,28 @@ const environmentSchema = z.discriminatedUnion('APP_VARIANT', [
     APP_VARIANT: z.enum(['development', 'preview']),
     HYPSO_BACKEND_URL: webUrl.optional(),
     HYPSO_COMMUNITY_URL: webUrl.optional(),
+    HYPSO_PRIVACY_URL: webUrl.optional(),
+    HYPSO_TERMS_URL: webUrl.optional(),
   }),
   z.object({
     APP_VARIANT: z.literal('production'),
     HYPSO_BACKEND_URL: httpsUrl,
     HYPSO_COMMUNITY_URL: httpsUrl,
+    HYPSO_PRIVACY_URL: httpsUrl,
+    HYPSO_TERMS_URL: httpsUrl,
   }),
 ]);
 
 function readEnvironment() {
-  const result = environmentSchema.safeParse({ APP_VARIANT: 'development', ...process.env });
+  // Xcode reads this file again without the shell's variables. With a default variant, its
+  // archive would be built with no addresses and no complaint.
+  const isXcodeRelease = process.env.CONFIGURATION === 'Release';
+  const defaults = isXcodeRelease ? {} : { APP_VARIANT: 'development' };
+
+  const result = environmentSchema.safeParse({ ...defaults, ...process.env });
   if (!result.success) {
-    throw new Error(
-      `The build settings are not valid (see docs/building.md):\n${z.prettifyError(result.error)}`,
-    );
+    const problems = z.prettifyError(result.error);
+    throw new Error(`Correct mobile-app/.env, as docs/building.md describes:\n${problems}`);
   }
   return result.data;
 }
@@ -66,17 +75,22 @@ const withoutBackgroundFetch: ConfigPlugin = (config) =>
   });
 
 export default function createAppConfig(): ExpoConfig {
-  const { APP_VARIANT: variant, HYPSO_BACKEND_URL, HYPSO_COMMUNITY_URL } = readEnvironment();
+  const environment = readEnvironment();
+  const variant = environment.APP_VARIANT;
   const { name, identifier } = VARIANTS[variant];
 
   return withoutBackgroundFetch({
     name,
     slug: 'hypso',
-    version: '0.1.0',
+    version: '0.2.0',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: identifier },
+    ios: {
+      bundleIdentifier: identifier,
+      // Lets a safety alert through Focus.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
     android: {
       package: identifier,
       // Tracks, health answers and emergency contacts stay out of cloud backup.
@@ -126,7 +140,11 @@ export default function createAppConfig(): ExpoConfig {
       [
         'expo-build-properties',
         {
+          // An app built with Xcode 27 crashes at launch without scenes.
+          ios: { enableSceneSupport: true },
           android: {
+            // Below it, expo-location starts no foreground service, so a locked hike would stop.
+            minSdkVersion: ANDROID_8_API_LEVEL,
             // Notifee ships its core as a Maven folder. The path starts at android/app.
             extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'],
             usesCleartextTraffic: variant !== 'production',
@@ -136,8 +154,10 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
     ],
     extra: {
-      backendUrl: HYPSO_BACKEND_URL,
-      communityUrl: HYPSO_COMMUNITY_URL,
-    } satisfies Partial<BuildSettings>,
+      backendUrl: environment.HYPSO_BACKEND_URL,
+      communityUrl: environment.HYPSO_COMMUNITY_URL,
+      privacyUrl: environment.HYPSO_PRIVACY_URL,
+      termsUrl: environment.HYPSO_TERMS_URL,
+    } satisfies Record<keyof BuildSettings, string | undefined>,
   });
 }

@@ -4,6 +4,8 @@ import { buildSettingsSchema } from '../build-settings';
 const ADDRESSES = {
   HYPSO_BACKEND_URL: 'https://api.example.com',
   HYPSO_COMMUNITY_URL: 'https://example.com/group',
+  HYPSO_PRIVACY_URL: 'https://example.com/privacy',
+  HYPSO_TERMS_URL: 'https://example.com/terms',
 };
 
 function configWith(environment) {
@@ -28,6 +30,10 @@ it.each([
   });
 });
 
+it('stops an Xcode archive that was given no settings', () => {
+  expect(() => configWith({ CONFIGURATION: 'Release' })).toThrow(/\.env.+APP_VARIANT/s);
+});
+
 it('refuses an unknown variant', () => {
   expect(() => configWith({ APP_VARIANT: 'staging' })).toThrow('APP_VARIANT');
 });
@@ -36,8 +42,8 @@ it('hands its addresses to the app', () => {
   expect(buildSettingsSchema.parse(configWith(ADDRESSES).extra)).toEqual({
     backendUrl: 'https://api.example.com',
     communityUrl: 'https://example.com/group',
-    privacyUrl: null,
-    termsUrl: null,
+    privacyUrl: 'https://example.com/privacy',
+    termsUrl: 'https://example.com/terms',
   });
 });
 

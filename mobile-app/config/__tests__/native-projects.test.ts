@@ -2,7 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { dirname } from 'node:path';
 
 let manifest;
+let gradleProperties;
 let infoPlist;
+let entitlements;
 
 // Runs every config plugin as a production build would, without writing a file.
 beforeAll(() => {
@@ -17,6 +19,8 @@ beforeAll(() => {
         APP_VARIANT: 'production',
         HYPSO_BACKEND_URL: 'https://api.example.com',
         HYPSO_COMMUNITY_URL: 'https://example.com/group',
+        HYPSO_PRIVACY_URL: 'https://example.com/privacy',
+        HYPSO_TERMS_URL: 'https://example.com/terms',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
@@ -25,7 +29,17 @@ beforeAll(() => {
   );
   const { android, ios } = JSON.parse(output)._internal.modResults;
   manifest = android.manifest.manifest;
+  gradleProperties = android.gradleProperties;
   infoPlist = ios.infoPlist;
+  entitlements = ios.entitlements;
+});
+
+it('requires Android 8, the first that can record a locked hike', () => {
+  expect(gradleProperties.find(({ key }) => key === 'android.minSdkVersion').value).toBe('26');
+});
+
+it('entitles iOS alerts to pass Focus', () => {
+  expect(entitlements).toEqual({ 'com.apple.developer.usernotifications.time-sensitive': true });
 });
 
 describe('the Android manifest', () => {
@@ -72,6 +86,10 @@ describe('the Android manifest', () => {
 });
 
 describe('Info.plist', () => {
+  it('declares a scene, which a build with Xcode 27 needs to launch', () => {
+    expect(infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
+  });
+
   it('has location as its only background mode', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['location']);
   });
