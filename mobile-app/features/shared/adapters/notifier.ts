@@ -2,7 +2,6 @@ import notifee, {
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
-  type NotificationSettings,
 } from '@notifee/react-native';
 import type { Notifier } from '@/features/shared/device';
 
@@ -20,17 +19,17 @@ const SMALL_ICON = 'location_foreground_service_icon';
 // A tap only opens the app, but Notifee warns of every background event that has no handler.
 notifee.onBackgroundEvent(() => Promise.resolve());
 
-function allows({ authorizationStatus }: NotificationSettings): boolean {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
-}
-
 export const notifier: Notifier = {
   async requestPermission() {
-    return allows(await notifee.requestPermission({ badge: false, carPlay: false }));
+    await notifee.requestPermission({ badge: false, carPlay: false });
+    return notifier.isAllowed();
   },
 
   async isAllowed() {
-    return allows(await notifee.getNotificationSettings());
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    // Android lets the user block the channel while the app as a whole stays allowed.
+    const isChannelBlocked = await notifee.isChannelBlocked(CHANNEL.id);
+    return authorizationStatus >= AuthorizationStatus.AUTHORIZED && !isChannelBlocked;
   },
 
   async notify({ type, title, message }) {
@@ -47,11 +46,9 @@ export const notifier: Notifier = {
         pressAction: { id: 'default' },
         // Without it, Android cuts the message at one line.
         style: { type: AndroidStyle.BIGTEXT, text: message },
-        // Android 7 has no channels, and reads these two from the notification.
-        importance: CHANNEL.importance,
-        sound: CHANNEL.sound,
       },
-      ios: { sound: 'default' },
+      // Focus holds back whatever is not time-sensitive.
+      ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
     });
   },
 };

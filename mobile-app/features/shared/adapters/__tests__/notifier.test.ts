@@ -10,16 +10,22 @@ beforeEach(() => {
 });
 
 it.each([
-  ['NOT_DETERMINED', false],
-  ['DENIED', false],
-  ['AUTHORIZED', true],
-  ['PROVISIONAL', true],
-])('answers a permission request that ends as %s with %s', async (status, isAllowed) => {
-  notifee.requestPermission.mockResolvedValueOnce({
+  ['an unanswered prompt is no permission', 'NOT_DETERMINED', false],
+  ['a refusal is no permission', 'DENIED', false],
+  ['consent is permission', 'AUTHORIZED', true],
+  ['iOS’s quiet delivery is permission', 'PROVISIONAL', true],
+])('%s', async (_reason, status, isAllowed) => {
+  notifee.getNotificationSettings.mockResolvedValueOnce({
     authorizationStatus: AuthorizationStatus[status],
   });
 
-  expect(await notifier.requestPermission()).toBe(isAllowed);
+  expect(await notifier.isAllowed()).toBe(isAllowed);
+});
+
+it('notices that Android’s channel alone is blocked', async () => {
+  notifee.isChannelBlocked.mockResolvedValueOnce(true);
+
+  expect(await notifier.isAllowed()).toBe(false);
 });
 
 it('shows an alert under its type, so that it replaces the one before', async () => {
