@@ -77,8 +77,13 @@ export const startTicking =
 /** Does not wait for anything, because a phone may suspend the app straight after. */
 export const stopSensors =
   (): AppThunk =>
-  (_dispatch, getState, { barometer, clock, gps }) => {
+  (dispatch, getState, { barometer, clock, gps }) => {
     clock.stopTicking();
     gps.stop();
-    if (!selectIsRecording(getState())) barometer.stop();
+    if (selectIsRecording(getState())) {
+      // A hike keeps the barometer, which on Android has stopped as the app left.
+      void dispatch(syncBarometer());
+    } else {
+      barometer.stop();
+    }
   };

@@ -3,22 +3,28 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { type BackgroundGps, type DeviceFix, toDeviceFix } from '@/features/shared/device';
 import { createSerialQueue } from '../utils/serial-queue';
+import { keepBarometerRunning } from './barometer';
+import { isInFront } from './lifecycle';
 import { log } from './log';
 
 // The system keeps the task under this name across restarts and updates.
 const TASK_NAME = 'hike-recording';
 
+// Android delivers each batch as a job, and rations an app's jobs.
+const ANDROID_BATCH_INTERVAL_MS = 15_000;
+
 const enqueue = createSerialQueue();
 let hasRegisteredSinceLaunch = false;
 
 async function registerTask() {
+  const isAndroid = Platform.OS === 'android';
   await Location.startLocationUpdatesAsync(TASK_NAME, {
     // Android can lose the two intervals below and fall back on the accuracy's preset.
     // BestForNavigation is the only preset that still reports a hiker who stands still.
-    accuracy:
-      Platform.OS === 'android' ? Location.Accuracy.BestForNavigation : Location.Accuracy.Highest,
+    accuracy: isAndroid ? Location.Accuracy.BestForNavigation : Location.Accuracy.Highest,
     distanceInterval: 0,
     timeInterval: 2000,
+    deferredUpdatesInterval: isAndroid ? ANDROID_BATCH_INTERVAL_MS : 0,
     activityType: Location.ActivityType.Fitness,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
@@ -66,6 +72,8 @@ export const backgroundGps: BackgroundGps = {
         log.error('Background location failed', error);
         return;
       }
+      // Nothing reports a swipe-away, so a batch is the first chance to make up for one.
+      if (!isInFront()) keepBarometerRunning();
       await onFixes(toOrderedFixes(data.locations));
     });
   },

@@ -8,6 +8,21 @@ const UPDATE_INTERVAL_MS = 1000;
 
 let listener: ((pressureHpa: number) => void) | null = null;
 
+/**
+ * On Android, expo-sensors stops the barometer when the app leaves the screen, and again when it
+ * is swiped away. A new subscription starts it, and a hike's foreground service lets it run.
+ */
+export function keepBarometerRunning() {
+  if (!listener) return;
+
+  // On iOS, a new subscription would restart the altimeter for nothing.
+  if (Platform.OS === 'android') PressureSensor.removeAllListeners();
+  if (PressureSensor.hasListeners()) return;
+
+  PressureSensor.setUpdateInterval(UPDATE_INTERVAL_MS);
+  PressureSensor.addListener(({ pressure }) => listener?.(pressure));
+}
+
 // The iOS barometer needs Motion & Fitness, which expo-sensors only reaches through Pedometer.
 // On Android it needs nothing, and Pedometer would ask for activity recognition.
 export const barometer: Barometer = {
@@ -28,14 +43,7 @@ export const barometer: Barometer = {
 
   start(onPressure) {
     listener = onPressure;
-
-    // An Android subscription dies with the activity, as when the app is swiped away mid-hike,
-    // so it is renewed. On iOS renewing it would restart the altimeter for nothing.
-    if (Platform.OS === 'android') PressureSensor.removeAllListeners();
-    if (PressureSensor.hasListeners()) return;
-
-    PressureSensor.setUpdateInterval(UPDATE_INTERVAL_MS);
-    PressureSensor.addListener(({ pressure }) => listener?.(pressure));
+    keepBarometerRunning();
   },
 
   stop() {
