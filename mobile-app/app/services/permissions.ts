@@ -8,10 +8,15 @@ export const askForLocation = (): AppThunk<Promise<void>> => async (dispatch) =>
   await dispatch(syncSensors());
 };
 
-/** Android reads an expired "Only this time" as a refusal, and only a new prompt renews it. */
+/** Prompts where the phone still allows it, and otherwise leads to the phone's settings. */
 export const enableLocation = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const wasRefused = selectLocationAccess(getState()) === 'refused';
+  // Tried even after a refusal, since Android's "Ask every time" setting can pass for one.
   await dispatch(askForLocation());
-  if (selectLocationAccess(getState()) === 'refused') await dispatch(openAppSettings());
+  const isRefused = selectLocationAccess(getState()) === 'refused';
+
+  // A refusal given just now stands. Apple rejects an app that answers it by opening Settings.
+  if (wasRefused && isRefused) await dispatch(openAppSettings());
 };
 
 export const askForBarometer = (): AppThunk<Promise<void>> => async (dispatch) => {

@@ -20,7 +20,8 @@ const positionWatch = createSingleWatch(
 );
 
 function reportFix(location: Location.LocationObject) {
-  listener?.onFix(toDeviceFix(location, Platform.OS === 'ios' ? 'seaLevel' : 'ellipsoid'));
+  const datum = Platform.OS === 'ios' ? 'seaLevel' : 'ellipsoid';
+  listener?.onFix(toDeviceFix(location, datum));
 }
 
 /** With location switched off, Android would accept the watch and stay silent. */
@@ -36,7 +37,7 @@ export const gps: Gps = {
       Location.hasServicesEnabledAsync(),
     ]);
 
-    if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'notAsked';
+    if (!permission.granted && permission.canAskAgain) return 'notAsked';
     // Checked before a refusal, because iOS denies every app while location is switched off.
     if (!isSwitchedOn) return 'switchedOff';
     if (!permission.granted) return 'refused';

@@ -34,7 +34,7 @@ interface ReportedLocation {
 /** Android reports an unknown value as 0, and iOS as a negative number. Both become null. */
 export function toDeviceFix({ timestamp, coords }: ReportedLocation, datum: Datum): DeviceFix {
   const { accuracy = null, altitude = null, altitudeAccuracy = null, speed = null } = coords;
-  // Android 7 never rates its altitudes, so there only a 0 marks a missing one.
+  // A missing altitude is marked by its accuracy or, in a fix that has none, by being exactly 0.
   const hasAltitude = altitudeAccuracy === null ? altitude !== 0 : altitudeAccuracy > 0;
 
   return {

@@ -2,6 +2,10 @@ import type { DeviceFix } from './fix';
 
 export type Unsubscribe = () => void;
 
+/**
+ * `notAsked` is whenever the phone would still prompt, as Android does after one refusal or an
+ * expired "Only this time". `refused` takes the phone's settings to change.
+ */
 export type LocationAccess = 'notAsked' | 'refused' | 'switchedOff' | 'approximate' | 'granted';
 
 /** Fixes while the app is in front. `start` and `stop` may be called in any order, repeatedly. */
@@ -28,7 +32,7 @@ export interface Barometer {
   /** Never prompts. */
   getAccess(): Promise<BarometerAccess>;
   requestAccess(): Promise<void>;
-  /** Replaces the listener before it. */
+  /** Replaces the listener before it. Call it again to go on once the app has left the front. */
   start(onPressure: (pressureHpa: number) => void): void;
   stop(): void;
 }

@@ -1,6 +1,6 @@
 /** The part of expo-location that the adapters use, with `phone` to play the device's side. */
 export function createFakeExpoLocation() {
-  const { Accuracy, ActivityType, PermissionStatus } = jest.requireActual('expo-location');
+  const { Accuracy, ActivityType } = jest.requireActual('expo-location');
   const phone = {
     permission: { status: 'granted', granted: true },
     isLocationOn: true,
@@ -24,7 +24,6 @@ export function createFakeExpoLocation() {
     phone,
     Accuracy,
     ActivityType,
-    PermissionStatus,
     getForegroundPermissionsAsync: async () => phone.permission,
     hasServicesEnabledAsync: async () => phone.isLocationOn,
     watchPositionAsync: jest.fn(async (_options, send, fail) => addWatch(send, fail)),

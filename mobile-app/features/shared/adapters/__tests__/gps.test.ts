@@ -20,10 +20,16 @@ function launch(os) {
 
 describe('access', () => {
   const granted = { status: 'granted', granted: true };
-  const denied = { status: 'denied', granted: false };
+  const denied = { status: 'denied', granted: false, canAskAgain: false };
 
   it.each([
-    ['notAsked', 'before any prompt', { status: 'undetermined', granted: false }, true],
+    [
+      'notAsked',
+      'before any prompt',
+      { ...denied, status: 'undetermined', canAskAgain: true },
+      true,
+    ],
+    ['notAsked', 'while Android would prompt again', { ...denied, canAskAgain: true }, true],
     ['refused', 'after a refusal', denied, true],
     ['switchedOff', 'when allowed with location off', granted, false],
     ['switchedOff', 'when iOS denies it because location is off', denied, false],
@@ -71,7 +77,7 @@ describe('a fix', () => {
     expect(fix).toMatchObject({ altitudeM: null, altitudeAccuracyM: null, speedMps: null });
   });
 
-  it('keeps the unrated altitude of Android 7', async () => {
+  it('keeps an altitude that comes without an accuracy', async () => {
     const fix = await receive('android', { altitude: 3420, altitudeAccuracy: undefined });
 
     expect(fix).toMatchObject({ altitudeM: 3420, altitudeAccuracyM: null });
