@@ -13,7 +13,7 @@ import { system } from './system';
 import { accelerometer, magnetometer } from './vector-sensors';
 
 /**
- * The adapters that need no native build of our own. The others are imported file by file,
+ * The adapters that need no native build of our own. The others are added in `release.ts`,
  * because merely importing their libraries can throw where the native module is absent.
  */
 export const coreAdapters = {
