@@ -130,6 +130,7 @@ export function connect(phone: Phone): Adapters {
       openWebPage: done,
       openAppSettings: done,
       openLocationSettings: done,
+      restartApp: done,
     },
     log: { error: () => undefined },
     build: EXAMPLE_BUILD,

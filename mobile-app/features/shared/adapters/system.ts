@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { getBatteryLevelAsync } from 'expo-battery';
 import * as Clipboard from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
@@ -40,4 +41,6 @@ export const system: System = {
     Platform.OS === 'android'
       ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
       : Linking.openSettings(),
+
+  restartApp: () => reloadAppAsync(),
 };

@@ -79,6 +79,8 @@ export interface System {
   openAppSettings(): Promise<void>;
   /** Opens the nearest page that the platform allows to its switch for location services. */
   openLocationSettings(): Promise<void>;
+  /** Starts the app afresh, which is the only way to make its clock take a new time zone. */
+  restartApp(): Promise<void>;
 }
 
 export interface Log {
