@@ -1,50 +1,27 @@
 import { syncSensors } from '@/app/services/sensors';
 import type { AppStore } from '@/app/store-types';
-import { pressureAltitudeM, standardPressureHpa } from '@/features/altimeter';
+import { pressureAltitudeM } from '@/features/altimeter';
 import { verifyEntitlement } from '@/features/pro';
 import { DAY_MS, HOUR_MS } from '@/features/shared';
 import { showToast } from '@/features/shared/components/toast';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Chip, Text, TextInput } from 'react-native-paper';
+import { Button, Chip, Text } from 'react-native-paper';
 import { fakeBilling } from '../dev-adapters';
-import { changeWorld, IS_BROWSER, useWorld, type World } from './world';
+import { NumberField } from './number-field';
+import { resetToFreshInstall } from './reset';
+import { airPressureHpa, changeWorld, IS_BROWSER, useWorld, type World } from './world';
 
+const CLIMBING = { isClimbing: true, isClockFast: true, speedMps: 0.9 };
+const RESTING = { isClimbing: false, isClockFast: false, speedMps: 0 };
+
+/** The name of anything in the world that is on or off. */
 type Flag = { [Key in keyof World]: World[Key] extends boolean ? Key : never }[keyof World];
-
-interface NumberFieldProps {
-  label: string;
-  value: number;
-  onChange: (value: number) => void;
-}
-
-function NumberField({ label, value, onChange }: NumberFieldProps) {
-  const [typed, setTyped] = useState<string | null>(null);
-
-  function apply() {
-    const number = Number.parseFloat(typed ?? '');
-    if (Number.isFinite(number)) onChange(number);
-    setTyped(null);
-  }
-  return (
-    <TextInput
-      dense
-      label={label}
-      accessibilityLabel={label}
-      value={typed ?? value.toFixed(1)}
-      onChangeText={setTyped}
-      onBlur={apply}
-      style={styles.field}
-    />
-  );
-}
 
 interface ControlsProps {
   store: AppStore;
-  onReset: () => void;
 }
 
-export function Controls({ store, onReset }: ControlsProps) {
+export function Controls({ store }: ControlsProps) {
   const world = useWorld();
 
   /** The app looks at its permissions again, as it does on return from the phone's settings. */
@@ -66,7 +43,7 @@ export function Controls({ store, onReset }: ControlsProps) {
   );
   const toggle = (label: string, flag: Flag) => chip(label, world[flag], { [flag]: !world[flag] });
 
-  const storeButton = (label: string, act: () => Promise<unknown>) => (
+  const billingButton = (label: string, act: () => Promise<unknown>) => (
     <Button
       onPress={() =>
         void act().then(
@@ -79,9 +56,9 @@ export function Controls({ store, onReset }: ControlsProps) {
     </Button>
   );
 
-  const isClimbing = !world.isClimbing;
   return (
     <>
+      <Text variant="labelLarge">Place</Text>
       <View style={styles.group}>
         <NumberField
           label="Altitude, m"
@@ -90,7 +67,7 @@ export function Controls({ store, onReset }: ControlsProps) {
         />
         <NumberField
           label="Pressure, hPa"
-          value={standardPressureHpa(world.altitudeM) + world.weatherHpa}
+          value={airPressureHpa(world)}
           onChange={(hpa) => change({ altitudeM: pressureAltitudeM(hpa - world.weatherHpa) })}
         />
         <NumberField
@@ -106,11 +83,7 @@ export function Controls({ store, onReset }: ControlsProps) {
       </View>
       <Text variant="labelLarge">Time</Text>
       <View style={styles.group}>
-        {chip('Play a climb', world.isClimbing, {
-          isClimbing,
-          isClockFast: isClimbing,
-          speedMps: isClimbing ? 0.9 : 0,
-        })}
+        {chip('Play a climb', world.isClimbing, world.isClimbing ? RESTING : CLIMBING)}
         {toggle('Fast clock', 'isClockFast')}
         {toggle('Storm coming', 'isStormComing')}
         {chip('Skip 4 h', false, { clockAheadMs: world.clockAheadMs + 4 * HOUR_MS })}
@@ -136,12 +109,12 @@ export function Controls({ store, onReset }: ControlsProps) {
       </View>
       <Text variant="labelLarge">App store</Text>
       <View style={styles.group}>
-        {storeButton('Buy Pro', () => fakeBilling.purchase('pro.yearly'))}
-        {storeButton('Restore Pro', () => fakeBilling.restore())}
-        {storeButton('Lapse Pro', () => fakeBilling.lapse())}
+        {billingButton('Buy Pro', () => fakeBilling.purchase('pro.yearly'))}
+        {billingButton('Restore Pro', () => fakeBilling.restore())}
+        {billingButton('Lapse Pro', () => fakeBilling.lapse())}
         {toggle('Store fails', 'isStoreFailing')}
       </View>
-      <Button mode="outlined" onPress={onReset}>
+      <Button mode="outlined" onPress={() => void resetToFreshInstall()}>
         Reset to a fresh install
       </Button>
     </>
@@ -150,5 +123,4 @@ export function Controls({ store, onReset }: ControlsProps) {
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  field: { flexGrow: 1, width: 130 },
 });

@@ -1,68 +1,15 @@
-import { standardPressureHpa } from '@/features/altimeter';
-import {
-  type Adapters,
-  type DeviceFix,
-  SECOND_MS,
-  toRadians,
-  type Vector,
-  type VectorSensor,
-} from '@/features/shared';
+import { type Adapters, toRadians, type Vector, type VectorSensor } from '@/features/shared';
 import { coreAdapters as real } from '@/features/shared/adapters';
-import { changeWorld, getWorld, IS_BROWSER } from './world';
+import { listeners, noise } from './run-world';
+import { changeWorld, getWorld, IS_BROWSER, worldNow } from './world';
 
-const METRES_PER_DEGREE = 111_195;
-const FAST_CLOCK_TIMES = 30;
-const CLIMB_MPS = 400 / 3600;
-const STORM_HPA_PER_S = -4 / 3600;
 const DECLINATION_DEG = 3;
-
-const listeners: {
-  tick?: () => void;
-  fix?: (fix: DeviceFix) => void;
-  pressure?: (hpa: number) => void;
-} = {};
+const VECTOR_INTERVAL_MS = 200;
 
 const isSimulated = () => getWorld().isSimulated;
-const now = () => Date.now() + getWorld().clockAheadMs;
-const noise = (size: number) => size * (2 * Math.random() - 1);
-
-function passSecond(skippedMs: number) {
-  const before = getWorld();
-  changeWorld({
-    clockAheadMs: before.clockAheadMs + skippedMs,
-    lat: before.lat + before.speedMps / METRES_PER_DEGREE,
-    altitudeM: before.altitudeM + (before.isClimbing ? CLIMB_MPS : 0),
-    weatherHpa: before.weatherHpa + (before.isStormComing ? STORM_HPA_PER_S : 0),
-  });
-
-  listeners.tick?.();
-  if (!isSimulated()) return;
-
-  const { lat, lon, altitudeM, speedMps, weatherHpa, hasGps, locationAccess } = getWorld();
-  listeners.pressure?.(standardPressureHpa(altitudeM) + weatherHpa + noise(0.01));
-  if (!hasGps) return;
-
-  const fix = { ts: now(), lat, lon, speedMps, datum: 'seaLevel' } as const;
-  listeners.fix?.(
-    locationAccess === 'approximate'
-      ? { ...fix, accuracyM: 2000, altitudeM: null, altitudeAccuracyM: null }
-      : { ...fix, accuracyM: 5, altitudeM: altitudeM + noise(0.4), altitudeAccuracyM: 4 },
-  );
-}
-
-/** Sets the world going, and returns a way to stop it. */
-export function runWorld() {
-  const timer = setInterval(() => {
-    passSecond(0);
-    for (let extra = 1; extra < FAST_CLOCK_TIMES && getWorld().isClockFast; extra++) {
-      passSecond(SECOND_MS);
-    }
-  }, SECOND_MS);
-  return () => clearInterval(timer);
-}
 
 function repeat(work: () => void) {
-  const timer = setInterval(work, 200);
+  const timer = setInterval(work, VECTOR_INTERVAL_MS);
   return () => clearInterval(timer);
 }
 
@@ -75,9 +22,16 @@ const vectorSensor = (sensor: VectorSensor, simulate: () => Vector): VectorSenso
 /** Each call goes to the simulated sensor or the phone's own, as the panel says. */
 export const switchableSensors = {
   clock: {
-    now,
+    now: worldNow,
     startTicking: (listener) => (listeners.tick = listener),
     stopTicking: () => delete listeners.tick,
+  },
+  lifecycle: {
+    ...real.lifecycle,
+    onChange(listener) {
+      listeners.frontChange = listener;
+      real.lifecycle.onChange(listener);
+    },
   },
   gps: {
     getAccess: () =>
@@ -113,11 +67,13 @@ export const switchableSensors = {
       if (!IS_BROWSER) real.barometer.stop();
     },
   },
+  // Gravity in g, on a phone that lies almost flat.
   accelerometer: vectorSensor(real.accelerometer, () => ({
     x: 0.05 + noise(0.002),
     y: 0.03 + noise(0.002),
     z: 1,
   })),
+  // The Alps' field in µT: 22 to the north, and 42 down, of which the tilt puts a little on x and y.
   magnetometer: vectorSensor(real.magnetometer, () => {
     const heading = toRadians(getWorld().headingDeg);
     return { x: -22 * Math.sin(heading) - 2.1, y: 22 * Math.cos(heading) - 1.3, z: -42 };

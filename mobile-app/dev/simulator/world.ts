@@ -1,13 +1,15 @@
+import { standardPressureHpa } from '@/features/altimeter';
 import type { BarometerAccess, LocationAccess } from '@/features/shared';
 import { coreAdapters } from '@/features/shared/adapters';
 import { configureStore, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
+import type { Story } from './stories';
 
 export const IS_BROWSER = Platform.OS === 'web';
 
 /** The pretend mountain and the pretend phone on it. */
-const FRESH_WORLD = {
+export const FRESH_WORLD = {
   isSimulated: IS_BROWSER,
   lat: 46.5582,
   lon: 7.9811,
@@ -27,6 +29,8 @@ const FRESH_WORLD = {
   arePhotosAllowed: true,
   locationAccess: 'notAsked' as LocationAccess,
   barometerAccess: 'notAsked' as BarometerAccess,
+  /** Played at the next start. */
+  waitingStory: null as Story | null,
 };
 
 export type World = typeof FRESH_WORLD;
@@ -45,9 +49,17 @@ const store = configureStore({ reducer, devTools: false });
 
 export const getWorld = () => store.getState();
 
+export const worldNow = () => Date.now() + getWorld().clockAheadMs;
+
+export const airPressureHpa = ({ altitudeM, weatherHpa }: World) =>
+  standardPressureHpa(altitudeM) + weatherHpa;
+
+export const saveWorld = (world: World) =>
+  coreAdapters.keyValue.setItem(KEY, JSON.stringify(world));
+
 export function changeWorld(change: Partial<World>) {
   store.dispatch(actions.changed(change));
-  void coreAdapters.keyValue.setItem(KEY, JSON.stringify(getWorld()));
+  void saveWorld(getWorld());
 }
 
 /** The world outlasts a reload, as a real one would. */
