@@ -44,6 +44,7 @@ const browserStandIns: Partial<Adapters> = {
     canSendSms: () => Promise.resolve(true),
     openSmsComposer: (phones) => announce(`Stand-in SMS composer for ${phones.join(', ')}`),
     openShareSheet: () => announce('Stand-in share sheet'),
+    openDialler: (phone) => announce(`Stand-in dialler for ${phone}`),
   },
   system: {
     ...coreAdapters.system,

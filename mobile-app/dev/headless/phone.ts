@@ -120,6 +120,7 @@ export function connect(phone: Phone): Adapters {
       canSendSms: () => Promise.resolve(false),
       openSmsComposer: done,
       openShareSheet: done,
+      openDialler: done,
     },
     system: {
       getLocale: () => phone.locale,

@@ -3,6 +3,7 @@ export function createFakeMessaging() {
     hasSms: true,
     composed: [],
     shared: [],
+    dialled: [],
     async canSendSms() {
       return this.hasSms;
     },
@@ -11,6 +12,9 @@ export function createFakeMessaging() {
     },
     async openShareSheet(text) {
       this.shared.push(text);
+    },
+    async openDialler(phone) {
+      this.dialled.push(phone);
     },
   };
 }

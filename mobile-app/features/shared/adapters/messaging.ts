@@ -1,7 +1,6 @@
 import * as Sms from 'expo-sms';
-import { Platform, Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { Messaging } from '@/features/shared/device';
-import { log } from './log';
 
 export const messaging: Messaging = {
   // On Android this only vouches for the hardware, so opening the composer can still reject.
@@ -12,9 +11,10 @@ export const messaging: Messaging = {
   },
 
   async openShareSheet(text) {
-    const sharing = Share.share({ message: text });
-    // Android answers as the sheet opens. iOS never does if the user cancels in the chosen app.
-    if (Platform.OS === 'android') await sharing;
-    else sharing.catch((error: unknown) => log.error('Sharing failed', error));
+    await Share.share({ message: text });
+  },
+
+  async openDialler(phone) {
+    await Linking.openURL(`tel:${phone}`);
   },
 };

@@ -40,11 +40,16 @@ export interface PhotoLibrary {
   savePictureOf(view: View): Promise<'saved' | 'refused'>;
 }
 
-/** Both sheets only open. Neither platform reliably tells whether anything was sent. */
+/**
+ * Each call only opens something, and rejects if the phone reports a failure. Resolving does not
+ * mean that anything was sent, and iOS's share sheet never answers after a cancel in the chosen app.
+ */
 export interface Messaging {
   canSendSms(): Promise<boolean>;
   openSmsComposer(phones: string[], text: string): Promise<void>;
   openShareSheet(text: string): Promise<void>;
+  /** The user still has to start the call. */
+  openDialler(phone: string): Promise<void>;
 }
 
 /** The phone's regional settings. */

@@ -1,12 +1,19 @@
 import { settingsChanged } from '@/features/settings';
+import { AMERICAN } from '@/test/locales';
 import { runApp } from '@/test/running-app';
 import { addContact } from '../services/contact-service';
-import { composeSos, openSos } from '../services/sos-service';
+import { openSos, readBatteryPct } from '../services/sos-service';
+import { selectSosFacts, selectSosPhones } from '../sos-selectors';
+import { writeSosText } from '../utils/sos-text';
 
 async function runOnRidge(options) {
   const app = await runApp({ altitudeM: 3420, ...options });
   await app.pass({ seconds: 15 });
   return app;
+}
+
+async function sosText(app) {
+  return writeSosText(app.select(selectSosFacts), await app.dispatch(readBatteryPct()));
 }
 
 describe('the text', () => {
@@ -15,7 +22,7 @@ describe('the text', () => {
     app.adapters.system.getBatteryPct = async () => 41;
     await app.dispatch(settingsChanged({ sosNote: 'Two people, red tent.' }));
 
-    expect(await app.dispatch(composeSos())).toBe(
+    expect(await sosText(app)).toBe(
       'SOS. I need help. Position 46.5582, 7.9811 ±8 m, altitude 3,420 m, at 14:32. Battery 41%. Two people, red tent.',
     );
   });
@@ -31,21 +38,27 @@ describe('the text', () => {
       settingsChanged({ units: { length: 'ft', temperature: 'F', pressure: 'inHg' } }),
     );
 
-    const text = await app.dispatch(composeSos());
+    const text = await sosText(app);
     jest.restoreAllMocks();
 
     expect(text).toContain('46.5582, 7.9811 ±8 m, altitude 3,420 m');
   });
 
+  test('keeps metres and 24 hour time on an American phone', async () => {
+    const app = await runOnRidge({ locale: AMERICAN });
+
+    expect(await sosText(app)).toContain('±8 m, altitude 3,420 m, at 14:32.');
+  });
+
   test.each([
-    [120, '±8 m, altitude'],
-    [121, '±8 m (2 min old), altitude'],
-  ])('%d s after the last fix reads "%s"', async (seconds, part) => {
+    ['gives no age for a fix of up to 2 minutes', 120, '±8 m, altitude'],
+    ['gives the age of an older fix', 121, '±8 m (2 min old), altitude'],
+  ])('%s', async (_rule, seconds, part) => {
     const app = await runOnRidge();
 
     await app.pass({ seconds, fix: null });
 
-    expect(await app.dispatch(composeSos())).toContain(part);
+    expect(await sosText(app)).toContain(part);
   });
 
   test('gives the last position after a restart with no sky in view', async () => {
@@ -53,13 +66,13 @@ describe('the text', () => {
 
     await app.relaunch({ hoursLater: 1 });
 
-    expect(await app.dispatch(composeSos())).toContain('Position 46.5582, 7.9811 ±8 m (1 h old)');
+    expect(await sosText(app)).toContain('Position 46.5582, 7.9811 ±8 m (1 h old)');
   });
 
   test('marks a rough altitude when location is refused', async () => {
     const app = await runOnRidge({ locationAccess: 'refused' });
 
-    expect(await app.dispatch(composeSos())).toBe(
+    expect(await sosText(app)).toBe(
       'SOS. I need help. Position unknown, altitude ≈3,420 m, at 14:32.',
     );
   });
@@ -68,7 +81,7 @@ describe('the text', () => {
     const app = await runOnRidge({ locationAccess: 'refused', barometerAccess: 'missing' });
     app.adapters.system.getBatteryPct = () => Promise.reject(new Error('No battery'));
 
-    expect(await app.dispatch(composeSos())).toBe('SOS. I need help. Position unknown, at 14:32.');
+    expect(await sosText(app)).toBe('SOS. I need help. Position unknown, at 14:32.');
   });
 });
 
@@ -85,7 +98,7 @@ describe('the share sheet opens instead of the SMS composer', () => {
     await app.dispatch(addContact('Hut', '+41791234567'));
     await change(app);
 
-    await app.dispatch(openSos('Help'));
+    await app.dispatch(openSos('Help', app.select(selectSosPhones), jest.fn()));
 
     expect(app.messaging).toMatchObject({ shared: ['Help'], composed: [] });
   });
@@ -93,7 +106,7 @@ describe('the share sheet opens instead of the SMS composer', () => {
   test('with no contacts', async () => {
     const app = await runOnRidge({ isPro: true });
 
-    await app.dispatch(openSos('Help'));
+    await app.dispatch(openSos('Help', app.select(selectSosPhones), jest.fn()));
 
     expect(app.messaging).toMatchObject({ shared: ['Help'], composed: [] });
   });

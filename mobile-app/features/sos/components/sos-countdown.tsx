@@ -17,11 +17,13 @@ interface SosCountdownProps {
 export function SosCountdown({ onEnd, onCancel }: SosCountdownProps) {
   useAnnouncement(`Your SOS message opens in ${COUNTDOWN_S} seconds, unless you cancel.`);
   const secondsLeft = useCountdown(COUNTDOWN_S, onEnd);
+  const { danger } = usePalette();
+
   return (
     <>
       <View accessible role="timer" style={styles.countdown}>
         <Body>Your SOS message opens in</Body>
-        <Figure size={160} color={usePalette().danger} allowFontScaling={false}>
+        <Figure size={160} color={danger} allowFontScaling={false}>
           {secondsLeft}
         </Figure>
       </View>

@@ -1,20 +1,27 @@
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import { Button } from '@/features/shared/components/button';
+import { Footnote } from '@/features/shared/components/footnote';
 import { ListGroup } from '@/features/shared/components/list-group';
 import { ListRow } from '@/features/shared/components/list-row';
-import { Notice } from '@/features/shared/components/notice';
 import { Panel } from '@/features/shared/components/panel';
+import { Row } from '@/features/shared/components/row';
+import { showToast } from '@/features/shared/components/toast';
+import { useLoaded } from '@/features/shared/hooks/use-loaded';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import { selectContacts } from '../contacts-slice';
-import { composeSos, openSos } from '../services/sos-service';
+import {
+  EMERGENCY_NUMBER,
+  openEmergencyCall,
+  openSos,
+  readBatteryPct,
+  type SosFailure,
+} from '../services/sos-service';
+import { selectSosFacts, selectSosPhones } from '../sos-selectors';
+import { findPositionNews } from '../utils/position-news';
+import { type SosFacts, writeSosText } from '../utils/sos-text';
 import { SosCountdown } from './sos-countdown';
-
-const TITLES = {
-  opening: 'Opening your message',
-  opened: 'Message opened',
-  failed: 'The message could not be opened',
-};
+import { SosStatus } from './sos-status';
 
 interface SosFlowProps {
   onCancel: () => void;
@@ -23,34 +30,55 @@ interface SosFlowProps {
 export function SosFlow({ onCancel }: SosFlowProps) {
   const dispatch = useAppDispatch();
   const contacts = useAppSelector(selectContacts);
-  const [text, setText] = useState<string | null>(null);
-  const [status, setStatus] = useState<keyof typeof TITLES>('opening');
+  const allPhones = useAppSelector(selectSosPhones);
+  const facts = useAppSelector(selectSosFacts);
+  const batteryPct = useLoaded(readBatteryPct);
+  const [openedFacts, setOpenedFacts] = useState<SosFacts | null>(null);
+  const [failure, setFailure] = useState<SosFailure | null>(null);
+  const text = writeSosText(facts, batteryPct);
 
-  async function open() {
-    setStatus('opening');
-    const composed = await dispatch(composeSos());
-    setText(composed);
-    setStatus((await dispatch(openSos(composed))) ? 'opened' : 'failed');
+  function openFor(phones: string[]) {
+    setOpenedFacts(facts);
+    setFailure(null);
+    void dispatch(openSos(text, phones, setFailure));
   }
 
-  if (text === null) return <SosCountdown onEnd={() => void open()} onCancel={onCancel} />;
+  async function call() {
+    const hasOpened = await dispatch(openEmergencyCall());
+    if (!hasOpened) showToast(`No call was started. You can dial ${EMERGENCY_NUMBER} yourself.`);
+  }
+
+  if (!openedFacts) return <SosCountdown onEnd={() => openFor(allPhones)} onCancel={onCancel} />;
+
+  const news = findPositionNews(openedFacts, facts.fix);
   return (
     <>
-      <Notice
-        isUrgent
-        title={TITLES[status]}
-        message="You must send it yourself, and that needs phone signal. Hypso does not contact rescue. If you can call the emergency number, read this out."
-      />
+      <SosStatus status={failure ?? news ?? 'opened'} />
       <Panel>
-        <Text selectable variant="headlineSmall">
+        <Text selectable variant="titleLarge">
           {text}
         </Text>
       </Panel>
-      <Button label="Open again" isDisabled={status === 'opening'} onPress={() => void open()} />
+      <Row>
+        <Button label="Send again" onPress={() => openFor(allPhones)} />
+        <Button
+          kind="danger"
+          icon="phone"
+          label={`Call ${EMERGENCY_NUMBER}`}
+          onPress={() => void call()}
+        />
+      </Row>
+      <Footnote>Messages and calls need phone signal. Hypso does not contact rescue.</Footnote>
       {contacts.length > 0 && (
-        <ListGroup title="Your emergency contacts">
+        <ListGroup title="On a weak signal, text one at a time">
           {contacts.map(({ id, name, phone }) => (
-            <ListRow key={id} title={name} description={phone} />
+            <ListRow
+              key={id}
+              icon="message-text-outline"
+              title={`Text ${name}`}
+              description={phone}
+              onPress={() => openFor([phone])}
+            />
           ))}
         </ListGroup>
       )}

@@ -1,45 +1,39 @@
 import type { AppThunk } from '@/app/store-types';
-import { selectAltitude } from '@/features/altimeter';
-import { selectFix } from '@/features/position';
-import { selectIsPro } from '@/features/pro';
-import { selectSosNote } from '@/features/settings';
 import { attempt } from '@/features/shared';
-import { selectContacts } from '../contacts-slice';
-import { writeSosText } from '../utils/sos-text';
 
-/** Uses what is known now. It waits for no fix, and needs no storage. */
-export const composeSos =
-  (): AppThunk<Promise<string>> =>
-  async (_dispatch, getState, { clock, system }) => {
-    const batteryPct = await system.getBatteryPct().catch(() => null);
-    const state = getState();
-    return writeSosText({
-      now: clock.now(),
-      fix: selectFix(state),
-      altitude: selectAltitude(state),
-      batteryPct,
-      note: selectSosNote(state),
-    });
-  };
+/** Mobile networks in most countries route it to the local emergency service. */
+export const EMERGENCY_NUMBER = '112';
 
-/** Resolves to whether the composer opened. */
-const openSmsToContacts =
-  (text: string): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { messaging }) => {
-    const phones = selectContacts(getState()).map(({ phone }) => phone);
-    if (!selectIsPro(getState()) || phones.length === 0) return false;
+export const readBatteryPct =
+  (): AppThunk<Promise<number | null>> =>
+  (_dispatch, _getState, { system }) =>
+    system.getBatteryPct().catch(() => null);
 
-    const canSendSms = await messaging.canSendSms().catch(() => false);
-    if (!canSendSms) return false;
-    return dispatch(
-      attempt('open the SMS composer', () => messaging.openSmsComposer(phones, text)),
-    );
-  };
+export type SosFailure = 'smsFailed' | 'shareFailed';
 
-/** Opens the SMS composer or, failing that, the share sheet. Resolves to whether either opened. */
+/**
+ * Opens the SMS composer for these numbers or, failing that, the share sheet. Failures go to a
+ * listener as they happen, because a sheet that did open may never answer.
+ */
 export const openSos =
-  (text: string): AppThunk<Promise<boolean>> =>
+  (
+    text: string,
+    phones: string[],
+    onFailure: (failure: SosFailure) => void,
+  ): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { messaging }) => {
-    if (await dispatch(openSmsToContacts(text))) return true;
-    return dispatch(attempt('open the share sheet', () => messaging.openShareSheet(text)));
+    const canText = phones.length > 0 && (await messaging.canSendSms().catch(() => false));
+    if (canText) {
+      const hasTexted = await dispatch(
+        attempt('send an SMS', () => messaging.openSmsComposer(phones, text)),
+      );
+      if (hasTexted) return;
+      onFailure('smsFailed');
+    }
+
+    const hasShared = await dispatch(attempt('share', () => messaging.openShareSheet(text)));
+    if (!hasShared) onFailure('shareFailed');
   };
+
+export const openEmergencyCall = () =>
+  attempt('open the dialler', ({ messaging }) => messaging.openDialler(EMERGENCY_NUMBER));

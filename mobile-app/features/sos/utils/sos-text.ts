@@ -11,16 +11,19 @@ import {
 
 const FRESH_MS = 2 * MINUTE_MS;
 
-interface SosFacts {
+type SosAltitude = Pick<Altitude, 'altitudeM' | 'errorM' | 'sensedTs'>;
+
+export interface SosFacts {
   now: number;
   fix: Fix | null;
-  altitude: Pick<Altitude, 'altitudeM' | 'errorM' | 'sensedTs'> | null;
-  batteryPct: number | null;
+  altitude: SosAltitude | null;
   note: string;
 }
 
-const ageIfOld = (ts: number, now: number) =>
-  Math.abs(now - ts) > FRESH_MS ? ` (${formatQuiet(ts, now)})` : '';
+/** Whether the text gives the age of what was sensed at `ts`. */
+export const isOld = (ts: number, now: number) => Math.abs(now - ts) > FRESH_MS;
+
+const ageIfOld = (ts: number, now: number) => (isOld(ts, now) ? ` (${formatQuiet(ts, now)})` : '');
 
 function describePosition(fix: Fix | null, now: number): string {
   if (!fix) return 'Position unknown';
@@ -28,18 +31,21 @@ function describePosition(fix: Fix | null, now: number): string {
   return `Position ${formatDecimal(fix)}${margin}${ageIfOld(fix.ts, now)}`;
 }
 
-/** Rescuers read it, so it is in metres with decimal points whatever the phone's settings. */
-export function writeSosText({ now, fix, altitude, batteryPct, note }: SosFacts): string {
-  const whereabouts = [
-    describePosition(fix, now),
-    altitude && `altitude ${formatAltitude(altitude, METRIC)}${ageIfOld(altitude.sensedTs, now)}`,
-    `at ${formatClock(now, METRIC)}.`,
-  ];
-  const sentences = [
-    'SOS. I need help.',
-    whereabouts.filter(Boolean).join(', '),
-    batteryPct !== null && `Battery ${batteryPct}%.`,
-    note.trim(),
-  ];
-  return sentences.filter(Boolean).join(' ');
+function describeAltitude(altitude: SosAltitude, now: number): string {
+  return `altitude ${formatAltitude(altitude, METRIC)}${ageIfOld(altitude.sensedTs, now)}`;
+}
+
+/** Rescuers read it, so it has metres, 24 hour time and decimal points whatever the settings. */
+export function writeSosText(
+  { now, fix, altitude, note }: SosFacts,
+  batteryPct: number | null,
+): string {
+  const whereabouts = [describePosition(fix, now)];
+  if (altitude) whereabouts.push(describeAltitude(altitude, now));
+  whereabouts.push(`at ${formatClock(now, METRIC)}`);
+
+  const sentences = ['SOS. I need help.', `${whereabouts.join(', ')}.`];
+  if (batteryPct !== null) sentences.push(`Battery ${batteryPct}%.`);
+  if (note.trim() !== '') sentences.push(note.trim());
+  return sentences.join(' ');
 }
