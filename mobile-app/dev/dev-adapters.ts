@@ -1,10 +1,10 @@
 import type { Adapters } from '@/features/shared';
 import { coreAdapters } from '@/features/shared/adapters';
 import { createBackend } from '@/features/shared/adapters/backend';
+import { share, takePictureOf } from '@/features/shared/adapters/pictures';
 import { showToast } from '@/features/shared/components/toast';
 import type { AxiosResponse } from 'axios';
 import Constants from 'expo-constants';
-import { captureRef } from 'react-native-view-shot';
 import { switchableSensors } from './simulator/sensors';
 import { getWorld, IS_BROWSER } from './simulator/world';
 import { createFakeBilling } from './stand-ins/billing';
@@ -30,6 +30,21 @@ function createDevBackend() {
     return response;
   });
   return backend;
+}
+
+/** A browser downloads the picture. In Expo Go it stays in its temporary file. */
+function savePicture(pictureUri: string): Promise<'saved' | 'refused'> {
+  if (!getWorld().arePhotosAllowed) return Promise.resolve('refused');
+
+  if (IS_BROWSER) {
+    const link = document.createElement('a');
+    link.href = pictureUri;
+    link.download = 'check-in.png';
+    link.click();
+  } else {
+    console.info(`The stand-in photo library left the picture at ${pictureUri}`);
+  }
+  return Promise.resolve('saved');
 }
 
 export const fakeBilling = createFakeBilling(
@@ -67,17 +82,9 @@ export const devAdapters: Adapters = {
       getWorld().areNotificationsAllowed ? announce(`Stand-in notification: ${title}`) : done(),
   },
   photoLibrary: {
-    async savePictureOf(view) {
-      if (!getWorld().arePhotosAllowed) return 'refused';
-      const uri = await captureRef(
-        { current: view },
-        { result: IS_BROWSER ? 'data-uri' : 'tmpfile' },
-      );
-      if (IS_BROWSER) {
-        Object.assign(document.createElement('a'), { href: uri, download: 'check-in.png' }).click();
-      } else console.info(`The stand-in photo library left the picture at ${uri}`);
-      return 'saved';
-    },
+    takePictureOf,
+    save: savePicture,
+    share: IS_BROWSER ? () => announce('Stand-in share sheet') : share,
   },
   // The real log would cover the screen with an error box whenever the simulator is offline.
   log: { error: (message, cause) => console.info(message, cause) },

@@ -115,7 +115,11 @@ export function connect(phone: Phone): Adapters {
       isAllowed: () => Promise.resolve(false),
       notify: done,
     },
-    photoLibrary: { savePictureOf: () => Promise.resolve('refused') },
+    photoLibrary: {
+      takePictureOf: () => Promise.resolve('file:///picture.png'),
+      save: () => Promise.resolve('saved'),
+      share: done,
+    },
     messaging: {
       canSendSms: () => Promise.resolve(false),
       openSmsComposer: done,

@@ -1,60 +1,54 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SUNLIGHT } from '@/constants/colors';
-import { SPACE } from '@/constants/layout';
+import { CARD_RADIUS, SPACE } from '@/constants/layout';
 import { createTheme } from '@/constants/themes';
-import { Button } from '@/features/shared/components/button';
+import { PICTURE_SIZE } from '@/features/shared';
+import { IconAction } from '@/features/shared/components/button';
 import { DoubleTapArea } from '@/features/shared/components/double-tap-area';
-import { Row } from '@/features/shared/components/row';
-import { showToast } from '@/features/shared/components/toast';
-import { useAppDispatch } from '@/features/shared/hooks/use-store';
-import { capture, type CaptureOutcome } from '../services/capture-service';
+import { CaptureButtons } from './capture-buttons';
 import { SummitPicture } from './summit-picture';
 
 const THEME = createTheme(SUNLIGHT);
+const FRAME_WIDTH = 3;
+const MARGIN = SPACE.m + FRAME_WIDTH;
 
-const MESSAGES: Record<CaptureOutcome, string> = {
-  saved: 'Saved to your photos',
-  refused: 'Not saved. Allow Hypso to add photos in the phone’s settings.',
-  failed: 'The picture could not be saved. The phone’s storage may be full.',
-};
+function widestPictureIn(room: LayoutRectangle): number {
+  const widthAtFullHeight = (room.height * PICTURE_SIZE.width) / PICTURE_SIZE.height;
+  return Math.min(room.width, widthAtFullHeight);
+}
 
 interface CheckInProps {
   onClose: () => void;
 }
 
 export function CheckIn({ onClose }: CheckInProps) {
-  const dispatch = useAppDispatch();
-  const picture = useRef<View>(null);
-  const [isSaving, setIsSaving] = useState(false);
-
-  async function savePicture() {
-    if (!picture.current) return;
-    setIsSaving(true);
-    showToast(MESSAGES[await dispatch(capture(picture.current))]);
-    setIsSaving(false);
-  }
+  const pictureRef = useRef<View>(null);
+  const screenWidth = useWindowDimensions().width;
+  const [pictureWidth, setPictureWidth] = useState(screenWidth - 2 * MARGIN);
 
   return (
     <ThemeProvider theme={THEME}>
       <StatusBar style="dark" />
       <SafeAreaView style={styles.screen}>
+        <View style={styles.header}>
+          <IconAction icon="close" label="Close" onPress={onClose} />
+        </View>
         <DoubleTapArea testId="check-in" onDoubleTap={onClose}>
-          <SummitPicture ref={picture} />
+          <View
+            style={styles.room}
+            onLayout={({ nativeEvent }) => setPictureWidth(widestPictureIn(nativeEvent.layout))}
+          >
+            <View style={styles.frame}>
+              <SummitPicture ref={pictureRef} width={pictureWidth} />
+            </View>
+          </View>
         </DoubleTapArea>
         <View style={styles.buttons}>
-          <Row>
-            <Button kind="tonal" icon="close" label="Close" onPress={onClose} />
-            <Button
-              icon="camera"
-              label="Capture"
-              isDisabled={isSaving}
-              onPress={() => void savePicture()}
-            />
-          </Row>
+          <CaptureButtons pictureRef={pictureRef} />
         </View>
       </SafeAreaView>
     </ThemeProvider>
@@ -63,5 +57,13 @@ export function CheckIn({ onClose }: CheckInProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: SUNLIGHT.background },
-  buttons: { padding: SPACE.l },
+  header: { padding: SPACE.xs },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: MARGIN },
+  frame: {
+    borderWidth: FRAME_WIDTH,
+    borderColor: SUNLIGHT.text,
+    borderRadius: CARD_RADIUS,
+    overflow: 'hidden',
+  },
+  buttons: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.l },
 });

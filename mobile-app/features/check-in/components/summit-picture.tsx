@@ -1,78 +1,85 @@
 import type { Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import type { RootState } from '@/app/store-types';
+import { StyleSheet, View } from 'react-native';
 import { SUNLIGHT } from '@/constants/colors';
-import { SPACE } from '@/constants/layout';
-import { selectAltitude, selectAltitudeAge, selectNoAltitudeReason } from '@/features/altimeter';
+import { selectAltitudeTexts } from '@/features/altimeter';
 import { AltitudeFigure } from '@/features/altimeter/components/altitude-figure';
-import { selectCoordinateTexts, selectNoFixReason } from '@/features/position';
-import { selectUnits } from '@/features/settings';
-import { formatDateTime, selectNow } from '@/features/shared';
+import { PICTURE_SIZE } from '@/features/shared';
 import { Contours } from '@/features/shared/components/contours';
 import { Figure } from '@/features/shared/components/figure';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
+import { selectAltitudeNote, selectPositionLines, selectTimestamp } from '../check-in-texts';
+import { HypsoMark } from './hypso-mark';
 
-const LARGEST_FIGURE = 200;
+interface LineProps {
+  text: string | null;
+  size: number;
+}
 
-function selectTexts(state: RootState) {
-  const coordinates = selectCoordinateTexts(state);
-  return {
-    altitudeNote: selectAltitude(state) ? selectAltitudeAge(state) : selectNoAltitudeReason(state),
-    decimal: coordinates?.decimal ?? 'No position',
-    dms: coordinates?.dms ?? selectNoFixReason(state),
-    positionAge: coordinates?.age ?? null,
-    timestamp: formatDateTime(selectNow(state), selectUnits(state)),
-  };
+function Line({ text, size }: LineProps) {
+  if (text === null) return null;
+  return (
+    <Figure size={size} allowFontScaling={false}>
+      {text}
+    </Figure>
+  );
 }
 
 interface SummitPictureProps {
   ref: Ref<View>;
+  width: number;
 }
 
-/** What Capture saves. The view must be solid and not flattened away, or the capture fails. */
-export function SummitPicture({ ref }: SummitPictureProps) {
-  const { altitudeNote, decimal, dms, positionAge, timestamp } = useAppSelector(selectTexts);
-  const { width } = useWindowDimensions();
+/**
+ * What Capture saves. Every size is a share of its width and every word is in the app's own font,
+ * so it is the same on every phone. A capture needs the view to be solid and not collapsed.
+ */
+export function SummitPicture({ ref, width }: SummitPictureProps) {
+  const { figure } = useAppSelector(selectAltitudeTexts);
+  const altitudeNote = useAppSelector(selectAltitudeNote);
+  const position = useAppSelector(selectPositionLines);
+  const timestamp = useAppSelector(selectTimestamp);
 
-  const line = (text: string | null, shareOfWidth: number) =>
-    text !== null && (
-      <Figure size={width * shareOfWidth} allowFontScaling={false}>
-        {text}
-      </Figure>
-    );
+  // A longer figure is set smaller, so that it fills nine tenths of the width.
+  const altitudeSize = Math.min(0.36, 1.7 / figure.length) * width;
+  const smallSize = 0.052 * width;
 
   return (
-    <View ref={ref} collapsable={false} testID="summit-picture" style={styles.picture}>
+    <View ref={ref} collapsable={false} testID="summit-picture" style={[styles.picture, { width }]}>
       <Contours color={SUNLIGHT.contour} reach={0.4} />
       <View style={styles.readings}>
-        <AltitudeFigure largestSize={LARGEST_FIGURE} />
-        {line(altitudeNote, 0.055)}
+        <AltitudeFigure largestSize={altitudeSize} />
+        <Line text={altitudeNote} size={smallSize} />
         <View style={styles.rule} />
-        {line(decimal, 0.1)}
-        <Text variant="titleLarge" allowFontScaling={false} style={{ fontSize: width * 0.055 }}>
-          {dms}
-        </Text>
-        {line(positionAge, 0.055)}
+        <Line text={position.headline} size={0.1 * width} />
+        <Line text={position.detail} size={0.06 * width} />
+        <Line text={position.note} size={smallSize} />
       </View>
-      {line(timestamp, 0.055)}
+      <View style={styles.footer}>
+        <Line text={timestamp} size={smallSize} />
+        <HypsoMark textSize={smallSize} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   picture: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: SPACE.xl,
+    aspectRatio: PICTURE_SIZE.width / PICTURE_SIZE.height,
     backgroundColor: SUNLIGHT.background,
   },
-  readings: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
+  readings: { flex: 1, alignItems: 'center', justifyContent: 'center', marginTop: '18%' },
   rule: {
-    width: 56,
-    height: 4,
-    marginTop: SPACE.s,
-    marginBottom: SPACE.xl,
+    width: '14%',
+    aspectRatio: 14,
+    marginTop: '2%',
+    marginBottom: '6%',
     backgroundColor: SUNLIGHT.text,
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: '6%',
+    marginBottom: '5%',
   },
 });

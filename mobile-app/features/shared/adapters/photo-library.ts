@@ -1,7 +1,7 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
-import { captureRef, releaseCapture } from 'react-native-view-shot';
 import type { PhotoLibrary } from '@/features/shared/device';
+import { share, takePictureOf } from './pictures';
 
 const ANDROID_11_API_LEVEL = 30;
 
@@ -14,21 +14,15 @@ async function requestWriteAccess(): Promise<boolean> {
   return permission.granted;
 }
 
-/** A capture is a file URI on Android, and a bare path on iOS. */
-function toFileUri(capture: string): string {
-  return capture.startsWith('file://') ? capture : `file://${capture}`;
-}
-
 export const photoLibrary: PhotoLibrary = {
-  async savePictureOf(view) {
-    // Captured before any prompt, so that the picture shows the moment of the tap.
-    const capture = await captureRef({ current: view }, { format: 'png' });
-    try {
-      if (!(await requestWriteAccess())) return 'refused';
-      await Asset.create(toFileUri(capture));
-      return 'saved';
-    } finally {
-      releaseCapture(capture);
-    }
+  takePictureOf,
+
+  async save(pictureUri) {
+    const isAllowed = await requestWriteAccess();
+    if (!isAllowed) return 'refused';
+    await Asset.create(pictureUri);
+    return 'saved';
   },
+
+  share,
 };

@@ -1,21 +1,13 @@
 import type { AxiosInstance } from 'axios';
 import type { Billing } from './billing';
+import type { PhotoLibrary } from './photo-library';
 import type { BackgroundGps, Barometer, Gps, HeadingSensor, VectorSensor } from './sensors';
 import type { KeyValueStorage, SqlDriver } from './storage';
-import type {
-  Build,
-  Clock,
-  Lifecycle,
-  Log,
-  Messaging,
-  Network,
-  Notifier,
-  PhotoLibrary,
-  System,
-} from './system';
+import type { Build, Clock, Lifecycle, Log, Messaging, Network, Notifier, System } from './system';
 
 export * from './billing';
 export * from './fix';
+export * from './photo-library';
 export type * from './sensors';
 export type * from './storage';
 export type * from './system';

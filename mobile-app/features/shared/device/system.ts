@@ -1,5 +1,3 @@
-import type { View } from 'react-native';
-
 export interface Clock {
   /** Epoch milliseconds. The user can change it, so it may jump either way. */
   now(): number;
@@ -33,11 +31,6 @@ export interface Notifier {
   isAllowed(): Promise<boolean>;
   /** Shows nothing when notifications are refused. */
   notify(alert: Notice): Promise<void>;
-}
-
-export interface PhotoLibrary {
-  /** Saves a picture of the view, asking for write-only access where that is needed. */
-  savePictureOf(view: View): Promise<'saved' | 'refused'>;
 }
 
 /**
