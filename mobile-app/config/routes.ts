@@ -22,6 +22,6 @@ export type PlainRoute =
   | 'Paywall'
   | 'About';
 
-export type StackRoutes = Record<PlainRoute, undefined> & { HikeSummary: { sessionId: string } };
+export type StackRoutes = Record<PlainRoute, undefined> & { HikeSummary: { hikeId: string } };
 
 export type TabRoutes = Record<'Dashboard' | 'Tools' | 'CloudGlow' | 'Settings', undefined>;

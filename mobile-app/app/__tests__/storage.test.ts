@@ -36,7 +36,7 @@ test('a reading without a fix has no position', async () => {
   await app.pass({ seconds: 5, fix: null });
 
   expect(await app.rows('readings')).toMatchObject([
-    { lat: null, lon: null, altitudeM: expect.closeTo(1000, 0) },
+    { lat: null, lon: null, autoAltM: expect.closeTo(1000, 0) },
   ]);
 });
 
@@ -57,7 +57,7 @@ test('after 30 days only a hike’s readings are kept', async () => {
 test('the store keeps a day of readings, one a minute, and the one before them', async () => {
   const app = await hike([walk(26 * 60, { everyS: 30 })]);
 
-  expect(app.select((state) => state.altimeter.history.length)).toBeNear(1441, 1);
+  expect(app.select((state) => state.altimeter.recentReadings.length)).toBeNear(1441, 1);
 });
 
 test('in the background outside a hike, no sensor, timer or request runs', async () => {

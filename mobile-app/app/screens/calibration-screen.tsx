@@ -15,9 +15,7 @@ export function CalibrationScreen() {
       </Row>
       <KnownAltitudeForm />
       <Footnote>
-        Hypso calibrates itself from good GPS fixes. A known altitude outweighs GPS for half an
-        hour, or until you have climbed or descended a good way. Without a barometer, it corrects
-        GPS for 12 hours.
+        Hypso calibrates itself from good GPS fixes, and goes on doing so beneath a known altitude.
       </Footnote>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { AlertStrip } from '@/features/alerts/components/alert-strip';
 import { selectOxygenTile, selectPressureTile } from '@/features/altimeter';
 import { BarometerNotice } from '@/features/altimeter/components/barometer-notice';
+import { DisagreementNotice } from '@/features/altimeter/components/disagreement-notice';
 import { AltitudeHero } from '@/features/dashboard/components/altitude-hero';
 import { DashboardBackdrop } from '@/features/dashboard/components/dashboard-backdrop';
 import { Slot } from '@/features/dashboard/components/slot';
@@ -53,6 +54,7 @@ export function DashboardScreen() {
         <AlertStrip rules={ALERT_RULES} leaveOut="altitudeRisk" />
         <LocationNotice onEnable={() => void dispatch(enableLocation())} />
         <BarometerNotice onAsk={() => void dispatch(askForBarometer())} />
+        <DisagreementNotice />
         <FaultNotices />
         <ProEndingNotice />
         <RiskCard onPress={() => navigation.navigate('AltitudeSafety')} />

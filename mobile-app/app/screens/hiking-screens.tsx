@@ -29,7 +29,7 @@ export function HikingScreen() {
       <LocationNotice onEnable={() => void dispatch(enableLocation())} />
       <FaultNotices />
       <HikeFigures />
-      <HikeControls onSaved={(sessionId) => navigation.navigate('HikeSummary', { sessionId })} />
+      <HikeControls onSaved={(hikeId) => navigation.navigate('HikeSummary', { hikeId })} />
       <NotificationsNotice />
       <Panel padding="none">
         <ActivityRow />
@@ -48,7 +48,7 @@ export function PastHikesScreen() {
   return (
     <Screen hasOwnScroll title="Past hikes">
       <FaultNotices />
-      <PastHikeList onOpen={(sessionId) => navigation.navigate('HikeSummary', { sessionId })} />
+      <PastHikeList onOpen={(hikeId) => navigation.navigate('HikeSummary', { hikeId })} />
     </Screen>
   );
 }
@@ -58,10 +58,10 @@ export function HikeSummaryScreen({
   navigation,
 }: NativeStackScreenProps<StackRoutes, 'HikeSummary'>) {
   const dispatch = useAppDispatch();
-  const { sessionId } = route.params;
+  const { hikeId } = route.params;
 
   async function remove() {
-    const isDeleted = await dispatch(deleteHike(sessionId));
+    const isDeleted = await dispatch(deleteHike(hikeId));
     if (isDeleted) navigation.goBack();
     return isDeleted;
   }
@@ -69,7 +69,7 @@ export function HikeSummaryScreen({
   return (
     <Screen title="Hike summary" actions={<DeleteAction what="this hike" onDelete={remove} />}>
       <FaultNotices />
-      <HikeSummary sessionId={sessionId} />
+      <HikeSummary hikeId={hikeId} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { countIntoHike, selectIsRecording } from '@/features/hiking';
 import {
   fixArrived,
   positionFixed,
+  type SeaLevelFix,
   selectClockSkewMs,
   selectFix,
   toSeaLevelFix,
@@ -11,7 +12,6 @@ import {
 import {
   clamp,
   type DeviceFix,
-  type Fix,
   isInFuture,
   selectIsInFront,
   selectNow,
@@ -26,7 +26,7 @@ import { storeReadingIfDue } from './storage';
 interface Sample {
   now: number;
   pressureHpa?: number;
-  fix?: Fix;
+  fix?: SeaLevelFix;
 }
 
 /** Every sample takes this path. It resolves once whatever it led to is stored. */

@@ -2,11 +2,11 @@ import { deleteAlertsBefore, restoreAlerts, savedAlerts } from '@/features/alert
 import {
   deleteLooseReadingsBefore,
   recordReading,
-  restoreCalibration,
-  restoreHistory,
-  selectHistory,
+  restoreAltimeter,
+  restoreRecentReadings,
+  selectRecentReadings,
   selectReading,
-  writeCalibration,
+  writeAltimeter,
 } from '@/features/altimeter';
 import { savedGlow } from '@/features/cloud-glow';
 import {
@@ -67,11 +67,11 @@ function isReadingDue(state: RootState): boolean {
 /** One transaction holds the reading and all that is needed to carry on from it after a kill. */
 export const storeReading = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const state = getState();
-  const statements = [...writeHike(state), writeCalibration(state), writeLastFix(state)];
+  const statements = [...writeHike(state), writeAltimeter(state), writeLastFix(state)];
 
   const reading = selectReading(state);
-  const session = selectIsRecording(state) ? selectHike(state) : null;
-  if (reading) statements.push(dispatch(recordReading(reading, session?.id ?? null)));
+  const hike = selectIsRecording(state) ? selectHike(state) : null;
+  if (reading) statements.push(dispatch(recordReading(reading, hike?.id ?? null)));
 
   dispatch(stateStored());
   await dispatch(save(...statements));
@@ -86,8 +86,8 @@ export const restoreEverything =
   async (dispatch) => {
     await Promise.all([
       ...SAVED_SLICES.map((slice) => dispatch(keepSaved(slice, subscribe))),
-      dispatch(restoreCalibration()),
-      dispatch(restoreHistory()),
+      dispatch(restoreAltimeter()),
+      dispatch(restoreRecentReadings()),
       dispatch(restoreLastFix()),
       dispatch(restoreAlerts()),
       dispatch(restoreHike()),
@@ -98,7 +98,7 @@ export const restoreEverything =
 
 /** Counts back from the newest reading, so after months away the last known altitude is still there. */
 export const deleteOldRecords = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const newest = selectHistory(getState()).at(-1);
+  const newest = selectRecentReadings(getState()).at(-1);
   if (!newest) return;
   const beforeTs = newest.ts - KEPT_FOR_MS;
   await dispatch(save(deleteLooseReadingsBefore(beforeTs), deleteAlertsBefore(beforeTs)));

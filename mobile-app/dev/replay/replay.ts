@@ -1,7 +1,7 @@
 import { setImmediate as pendingWork } from 'node:timers/promises';
 import { startApp } from '@/app/start-app';
 import type { AppStore, AppThunk } from '@/app/store-types';
-import { setKnownAltitude } from '@/features/altimeter';
+import { returnToAutomatic, setKnownAltitude } from '@/features/altimeter';
 import { pauseHike, resumeHike, startHike, stopHike } from '@/features/hiking';
 import type { Notifier } from '@/features/shared';
 import { answerYesterday } from '@/features/sickness-risk';
@@ -11,6 +11,7 @@ import { fixOf, type TraceRow } from './trace';
 
 const ACTIONS: Record<string, (metres: number) => AppThunk<unknown>> = {
   'known-altitude=': setKnownAltitude,
+  automatic: returnToAutomatic,
   'yesterday-at=': answerYesterday,
   'start-hike': startHike,
   'pause-hike': pauseHike,

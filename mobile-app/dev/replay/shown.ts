@@ -12,7 +12,7 @@ export function selectShown(state: RootState) {
   const risk = selectAssessment(state);
   const fix = selectFix(state);
   const sun = selectSunToday(state);
-  const session = selectHike(state);
+  const hike = selectHike(state);
   return {
     altitudeM: altitude?.altitudeM ?? null,
     errorM: altitude?.errorM ?? null,
@@ -24,6 +24,6 @@ export function selectShown(state: RootState) {
     dms: fix && formatDms(fix),
     sunrise: inSeconds(sun?.sunrises[0]),
     sunset: inSeconds(sun?.sunsets[0]),
-    hike: session && { distanceM: session.distanceM, gainM: session.gainM },
+    hike: hike && { distanceM: hike.distanceM, gainM: hike.gainM, timeS: hike.elapsedMs / 1000 },
   };
 }

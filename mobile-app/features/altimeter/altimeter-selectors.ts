@@ -7,8 +7,10 @@ import {
   selectNow,
   startOfMinute,
 } from '@/features/shared';
-import { readAltitude } from './utils/altitude';
+import { readAutomaticAltitude } from './utils/altitude';
 import { equivalentOxygenPct, standardPressureHpa } from './utils/atmosphere';
+import { isTrackLive } from './utils/gps-track';
+import { overlayKnownAltitude } from './utils/known-altitude';
 import { livePressure } from './utils/pressure-gate';
 import type { Reading } from './utils/reading';
 
@@ -22,13 +24,41 @@ export const selectPressure = (state: RootState) => selectAltimeter(state).press
 export const selectLivePressure = (state: RootState) =>
   livePressure(selectPressure(state), selectNow(state));
 
-export const selectAltitude = createAppSelector([selectAltimeter, selectNow], readAltitude);
+const selectAutomaticAltitude = createAppSelector(
+  [selectAltimeter, selectNow],
+  readAutomaticAltitude,
+);
+
+/** The altitude that the app shows, however old. */
+export const selectAltitude = createAppSelector(
+  [selectAutomaticAltitude, selectAltimeter],
+  (automatic, { knownAltitude, calibration }) =>
+    automatic &&
+    overlayKnownAltitude(automatic, knownAltitude, calibration?.air.state.stretch ?? 0),
+);
+
+/** The same, in the form that can be compared with the record. */
+export const selectHeight = createAppSelector(
+  [selectAutomaticAltitude, selectAltitude],
+  (automatic, shown) => {
+    if (!automatic || !shown) return null;
+    return {
+      ts: automatic.sensedTs,
+      autoAltM: automatic.altitudeM,
+      errorM: automatic.errorM,
+      source: automatic.source,
+      altOffsetM: shown.altitudeM - automatic.altitudeM,
+      baroAltM: automatic.baroAltM,
+      isInCabin: automatic.isInCabin,
+    };
+  },
+);
 
 export const selectOxygen = createAppSelector(
   [selectAltitude, selectPressure, selectLivePressure],
   (altitude, pressure, live) => {
     if (!altitude) return null;
-    if (pressure && (live || altitude.source !== 'gps')) {
+    if (pressure && (live || altitude.baroAltM !== null)) {
       return { pct: equivalentOxygenPct(pressure.pressureHpa), isEstimate: false };
     }
     // The air outside a cabin is not what its passengers breathe.
@@ -39,34 +69,33 @@ export const selectOxygen = createAppSelector(
 
 /** This moment as a reading, or null while the altitude's sensor is quiet. */
 export const selectReading = createAppSelector(
-  [selectNow, selectAltitude, selectLiveFix, selectLivePressure, selectAltimeter],
-  (now, altitude, fix, pressure, { goodFixTs }): Reading | null => {
-    if (!altitude?.isLive) return null;
+  [selectNow, selectAltitude, selectHeight, selectLiveFix, selectLivePressure, selectAltimeter],
+  (now, altitude, height, fix, pressure, { calibration, gpsTrack }): Reading | null => {
+    if (!height || !altitude?.isLive) return null;
     return {
+      ...height,
       ts: now,
       lat: fix?.lat ?? null,
       lon: fix?.lon ?? null,
       accuracyM: fix?.accuracyM ?? null,
-      gpsAltM: fix?.altitudeM ?? null,
+      gpsAltM: gpsTrack && isTrackLive(gpsTrack, now) ? gpsTrack.fix.altitudeM : null,
       speedMs: fix?.speedMps ?? null,
       pressureHpa: pressure?.pressureHpa ?? null,
-      baroAltM: altitude.baroAltM,
-      altitudeM: altitude.altitudeM,
-      errorM: altitude.errorM,
-      source: altitude.source,
-      altOffsetM: altitude.altOffsetM,
-      settledTs: altitude.settledTs,
-      hasGoodFix: isRecent(goodFixTs, now, MINUTE_MS),
-      isInCabin: altitude.isInCabin,
+      hasGoodFix: isRecent(calibration?.ts, now, MINUTE_MS),
     };
   },
 );
 
 export const selectThisMinute = (state: RootState) => startOfMinute(selectNow(state));
 
-/** The last 24 h of readings and the one before them, without any that are dated in the future. */
-export const selectHistory = createAppSelector(
-  [(state) => state.altimeter.history, selectThisMinute],
-  (history, minute) =>
-    history.slice(0, history.findLastIndex(({ ts }) => ts < minute + MINUTE_MS) + 1),
+/**
+ * The newest 24 h of readings, one a minute, and the one before them. Any that a changed clock left
+ * in the future are left out.
+ */
+export const selectRecentReadings = createAppSelector(
+  [(state) => state.altimeter.recentReadings, selectThisMinute],
+  (readings, minute) => {
+    const lastPast = readings.findLastIndex(({ ts }) => ts < minute + MINUTE_MS);
+    return readings.slice(0, lastPast + 1);
+  },
 );

@@ -7,13 +7,13 @@ interface AltimeterState {
   /** Null until the phone has been asked. */
   barometerAccess: BarometerAccess | null;
   instrument: Altimeter;
-  history: Reading[];
+  recentReadings: Reading[];
 }
 
 const initialState: AltimeterState = {
   barometerAccess: null,
   instrument: NEW_ALTIMETER,
-  history: [],
+  recentReadings: [],
 };
 
 export const altimeterSlice = createSlice({
@@ -26,10 +26,16 @@ export const altimeterSlice = createSlice({
     altimeterChanged(state, { payload }: PayloadAction<Altimeter>) {
       state.instrument = payload;
     },
-    historyChanged(state, { payload }: PayloadAction<Reading[]>) {
-      state.history = payload;
+    recentReadingsChanged(state, { payload }: PayloadAction<Reading[]>) {
+      state.recentReadings = payload;
+    },
+    offsetsZeroed(state, { payload }: PayloadAction<{ sinceTs: number }>) {
+      for (const reading of state.recentReadings) {
+        if (reading.ts >= payload.sinceTs) reading.altOffsetM = 0;
+      }
     },
   },
 });
 
-export const { barometerAccessRead, altimeterChanged, historyChanged } = altimeterSlice.actions;
+export const { barometerAccessRead, altimeterChanged, recentReadingsChanged, offsetsZeroed } =
+  altimeterSlice.actions;

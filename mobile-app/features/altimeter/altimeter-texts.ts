@@ -59,10 +59,11 @@ function describeSource(altitude: Altitude, calibration: Calibration | null, now
     return altitude.source === 'gps' ? 'GPS, in a pressurised cabin' : 'cabin pressure';
   }
   if (altitude.source === 'gps') {
-    return altitude.altOffsetM === 0 ? 'GPS alone' : 'GPS, corrected by you';
+    return altitude.knownTs === null ? 'GPS alone' : 'GPS, corrected by you';
   }
+  if (altitude.knownTs !== null) return `calibrated by you ${formatAge(altitude.knownTs, now)}`;
   if (altitude.source === 'uncalibrated' || !calibration) return 'not calibrated';
-  return `calibrated by ${calibration.setBy === 'gps' ? 'GPS' : 'you'} ${formatAge(calibration.ts, now)}`;
+  return `calibrated by GPS ${formatAge(calibration.ts, now)}`;
 }
 
 /** How far to trust the altitude, as "±4 m · calibrated by GPS 2 min ago". */

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '@/app/store-types';
 import { type Fix, isRecent, type LocationAccess, SECOND_MS, selectNow } from '@/features/shared';
+import { betterFix } from './utils/better-fix';
 import { type Arrival, type ClockSkew, learnSkew } from './utils/clock-skew';
 
 /** GPS gives a fix a second. After this long without one it has gone quiet. */
@@ -30,7 +31,7 @@ export const positionSlice = createSlice({
       state.clockSkew = learnSkew(state.clockSkew, payload);
     },
     positionFixed(state, { payload }: PayloadAction<Fix>) {
-      state.fix = payload;
+      state.fix = betterFix(state.fix, payload);
     },
   },
 });

@@ -6,23 +6,33 @@ import {
   formatMargin,
   formatQuiet,
   formatSpan,
+  isRecent,
   type LocationAccess,
+  selectFrontSinceTs,
   selectNow,
 } from '@/features/shared';
-import { selectFix, selectLiveFix, selectLocationAccess } from './position-slice';
+import { GPS_QUIET_MS, selectFix, selectLiveFix, selectLocationAccess } from './position-slice';
 import { selectNextSunEvent, selectSunToday } from './sun-selectors';
 import { formatDecimal, formatDms } from './utils/coordinates';
+
+const NO_SIGNAL = 'No GPS signal';
 
 const NO_FIX_REASONS: Record<LocationAccess, string> = {
   notAsked: 'Location is not allowed',
   refused: 'Location is not allowed',
   switchedOff: 'Location is switched off',
-  approximate: 'Waiting for GPS',
+  approximate: 'Needs precise location',
   granted: 'Waiting for GPS',
 };
 
+/** Whether GPS has had time to wake, and gives nothing. */
+function selectIsSignalLost(state: RootState): boolean {
+  const isWaking = isRecent(selectFrontSinceTs(state), selectNow(state), GPS_QUIET_MS);
+  return selectLocationAccess(state) === 'granted' && !isWaking && !selectLiveFix(state);
+}
+
 export const selectNoFixReason = (state: RootState) =>
-  NO_FIX_REASONS[selectLocationAccess(state) ?? 'granted'];
+  selectIsSignalLost(state) ? NO_SIGNAL : NO_FIX_REASONS[selectLocationAccess(state) ?? 'granted'];
 
 export function selectCoordinateTexts(state: RootState) {
   const fix = selectFix(state);
@@ -32,6 +42,7 @@ export function selectCoordinateTexts(state: RootState) {
     dms: formatDms(fix),
     margin: fix.accuracyM === null ? null : formatMargin(fix.accuracyM, selectUnits(state)),
     age: selectLiveFix(state) ? null : formatQuiet(fix.ts, selectNow(state)),
+    signal: selectIsSignalLost(state) ? NO_SIGNAL : null,
   };
 }
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { selectAltitude, selectHistory, selectThisMinute } from '@/features/altimeter';
+import { selectHeight, selectRecentReadings, selectThisMinute } from '@/features/altimeter';
 import { selectActiveProfile } from '@/features/settings';
 import { createAppSelector, mergeRestored, restoredAction } from '@/features/shared';
 import { assess } from './utils/assessment';
@@ -33,11 +33,11 @@ export const savedRisk = {
 export const { yesterdayAnswered } = riskSlice.actions;
 
 export const selectLastDay = createAppSelector(
-  [selectHistory, (state) => state.risk.answer, selectThisMinute],
+  [selectRecentReadings, (state) => state.risk.answer, selectThisMinute],
   summariseLastDay,
 );
 
 export const selectAssessment = createAppSelector(
-  [selectAltitude, selectLastDay, selectActiveProfile],
+  [selectHeight, selectLastDay, selectActiveProfile],
   assess,
 );

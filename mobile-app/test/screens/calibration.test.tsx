@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { go, openApp, press, type } from '../rendered-app';
+import { go, openApp, press, settle, type } from '../rendered-app';
 
 describe('Calibration', () => {
   async function enter(typed, options) {
@@ -25,7 +25,7 @@ describe('Calibration', () => {
     expect(screen.getByLabelText('Known altitude (m)')).toHaveDisplayValue('1.524');
   });
 
-  test('takes an altitude far from GPS only once confirmed', async () => {
+  test('takes an altitude far from the reading only once confirmed', async () => {
     const app = await enter('5000');
     expect(app.shown().altitudeM).toBe(1500);
 
@@ -38,5 +38,14 @@ describe('Calibration', () => {
     await enter('1524', { locationAccess: 'refused', barometerAccess: 'missing' });
 
     expect(screen.getByText('There is no live reading to calibrate yet.')).toBeVisible();
+  });
+
+  test('stops saying so once a reading has come', async () => {
+    const app = await enter('1524', { locationAccess: 'refused', barometerAccess: 'missing' });
+
+    await settle(() => app.changePhone({ locationAccess: 'granted' }));
+    await settle(() => app.pass({ seconds: 1 }));
+
+    expect(screen.queryByText('There is no live reading to calibrate yet.')).toBeNull();
   });
 });

@@ -9,7 +9,7 @@ interface AltitudeFormProps {
   label: string;
   submitLabel: string;
   units: Units;
-  /** Why no altitude can be taken just now. */
+  /** Why no altitude can be taken just now. It shows for as long as it is given. */
   refusal?: string;
   onSubmit: (altitudeM: number) => void;
 }
@@ -19,8 +19,9 @@ export function AltitudeForm({ label, submitLabel, units, refusal, onSubmit }: A
   const [problem, setProblem] = useState<string>();
 
   function submit() {
-    const parsed =
-      refusal === undefined ? parseAltitude(text, units) : { problem: refusal, value: undefined };
+    if (refusal !== undefined) return;
+
+    const parsed = parseAltitude(text, units);
     setProblem(parsed.problem);
     if (parsed.value === undefined) return;
     Keyboard.dismiss();
@@ -33,11 +34,11 @@ export function AltitudeForm({ label, submitLabel, units, refusal, onSubmit }: A
         label={label}
         units={units}
         value={text}
-        problem={problem}
+        problem={refusal ?? problem}
         onChangeText={setText}
         onSubmitEditing={submit}
       />
-      <Button label={submitLabel} onPress={submit} />
+      <Button label={submitLabel} isDisabled={refusal !== undefined} onPress={submit} />
     </>
   );
 }

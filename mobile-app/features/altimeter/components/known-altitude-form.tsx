@@ -11,10 +11,13 @@ import { showToast, toastIfUnsaved } from '@/features/shared/components/toast';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import {
   selectCalibrationRefusal,
-  selectContradictingGpsM,
-  selectHasKnownAltitude,
+  selectContradictingAltitude,
+  selectKnownAltitudeLife,
+  selectKnownTs,
 } from '../calibration-selectors';
-import { returnToAutomatic, setKnownAltitude } from '../services/altimeter-service';
+import { returnToAutomatic, setKnownAltitude } from '../services/known-altitude-service';
+import type { Altitude } from '../utils/altitude';
+import { formatAltitude } from '../utils/format-altitude';
 import { AltitudeForm } from './altitude-form';
 
 export function KnownAltitudeForm() {
@@ -22,8 +25,9 @@ export function KnownAltitudeForm() {
   const store = useStore<RootState>();
   const units = useAppSelector(selectUnits);
   const refusal = useAppSelector(selectCalibrationRefusal);
-  const hasKnownAltitude = useAppSelector(selectHasKnownAltitude);
-  const [doubt, setDoubt] = useState<{ altitudeM: number; gpsM: number } | null>(null);
+  const hasKnownAltitude = useAppSelector(selectKnownTs) !== null;
+  const life = useAppSelector(selectKnownAltitudeLife);
+  const [doubt, setDoubt] = useState<{ altitudeM: number; shown: Altitude } | null>(null);
 
   function calibrate(altitudeM: number) {
     setDoubt(null);
@@ -33,14 +37,14 @@ export function KnownAltitudeForm() {
   }
 
   function submit(altitudeM: number) {
-    const gpsM = selectContradictingGpsM(store.getState(), altitudeM);
-    if (gpsM === null) calibrate(altitudeM);
-    else setDoubt({ altitudeM, gpsM });
+    const shown = selectContradictingAltitude(store.getState(), altitudeM);
+    if (shown === null) calibrate(altitudeM);
+    else setDoubt({ altitudeM, shown });
   }
 
   return (
     <Panel title="Set a known altitude">
-      <Caption>Take it from a signpost, a hut or a map, while you stand there.</Caption>
+      <Caption>Take it from a signpost, a hut or a map, while you stand there. {life}</Caption>
       <AltitudeForm
         label="Known altitude"
         submitLabel="Set altitude"
@@ -57,8 +61,8 @@ export function KnownAltitudeForm() {
       )}
       {doubt && (
         <ConfirmDialog
-          title="That is far from GPS"
-          message={`GPS puts you at ${formatLength(doubt.gpsM, units)}. Check that feet and metres are not mixed up.`}
+          title="That is far from the reading"
+          message={`Hypso puts you at ${formatAltitude(doubt.shown, units)}. Check that feet and metres are not mixed up.`}
           confirmLabel={`Use ${formatLength(doubt.altitudeM, units)}`}
           onConfirm={() => calibrate(doubt.altitudeM)}
           onCancel={() => setDoubt(null)}

@@ -1,18 +1,13 @@
 import { insert, type Query, type Statement } from '@/features/shared';
 import { type Reading, readingSchema } from '../utils/reading';
 
-export const insertReading = (reading: Reading, sessionId: string | null) =>
-  insert('readings', { ...reading, sessionId });
+export const insertReading = (reading: Reading, hikeId: string | null) =>
+  insert('readings', { ...reading, sessionId: hikeId });
 
-export const reviseReading = ({
-  altitudeM,
-  errorM,
-  source,
-  settledTs,
-  ts,
-}: Reading): Statement => ({
-  sql: 'UPDATE readings SET altitudeM = ?, errorM = ?, source = ?, settledTs = ? WHERE ts = ?',
-  params: [altitudeM, errorM, source, settledTs, ts],
+/** The only way in which a stored reading's altitude ever changes. */
+export const zeroOffsetsSince = (ts: number): Statement => ({
+  sql: 'UPDATE readings SET altOffsetM = 0 WHERE ts >= ?',
+  params: [ts],
 });
 
 /** A hike's readings stay until the hike is deleted. */

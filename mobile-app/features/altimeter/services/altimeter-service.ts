@@ -1,50 +1,28 @@
 import type { AppThunk, RootState } from '@/app/store-types';
-import { type Fix, load, save, selectNow } from '@/features/shared';
+import type { SeaLevelFix } from '@/features/position';
+import { load } from '@/features/shared';
 import { selectAltimeter } from '../altimeter-selectors';
 import { altimeterChanged } from '../altimeter-slice';
-import { calibrationCheckpoint } from '../repositories/calibration-checkpoint';
-import {
-  type Altimeter,
-  withFix,
-  withKnownAltitude,
-  withoutKnownAltitude,
-  withPressure,
-} from '../utils/altimeter';
+import { altimeterCheckpoint } from '../repositories/altimeter-checkpoint';
+import { withFix, withPressure } from '../utils/altimeter';
 import type { PressureSample } from '../utils/pressure-gate';
-import { reviseHistory } from './history-service';
 
-const update =
-  (change: (altimeter: Altimeter, now: number) => Altimeter): AppThunk =>
+export const measurePressure =
+  (sample: PressureSample): AppThunk =>
   (dispatch, getState) => {
-    const before = selectAltimeter(getState());
-    const after = change(before, selectNow(getState()));
-    dispatch(altimeterChanged(after));
-    dispatch(reviseHistory(before, after));
+    dispatch(altimeterChanged(withPressure(selectAltimeter(getState()), sample)));
   };
 
-export const measurePressure = (sample: PressureSample) =>
-  update((altimeter) => withPressure(altimeter, sample));
-
-export const measureFix = (fix: Fix) => update((altimeter) => withFix(altimeter, fix));
-
-export function writeCalibration(state: RootState) {
-  const { calibration, gpsCorrection, cabinSeenTs } = selectAltimeter(state);
-  return calibrationCheckpoint.write({ calibration, gpsCorrection, cabinSeenTs });
-}
-
-export const setKnownAltitude =
-  (altitudeM: number): AppThunk<Promise<boolean>> =>
+export const measureFix =
+  (fix: SeaLevelFix): AppThunk =>
   (dispatch, getState) => {
-    dispatch(update((altimeter, now) => withKnownAltitude(altimeter, altitudeM, now)));
-    return dispatch(save(writeCalibration(getState())));
+    dispatch(altimeterChanged(withFix(selectAltimeter(getState()), fix)));
   };
 
-export const returnToAutomatic = (): AppThunk<Promise<boolean>> => (dispatch, getState) => {
-  dispatch(update(withoutKnownAltitude));
-  return dispatch(save(writeCalibration(getState())));
-};
+export const writeAltimeter = (state: RootState) =>
+  altimeterCheckpoint.write(selectAltimeter(state));
 
-export const restoreCalibration = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const [stored] = await dispatch(load(calibrationCheckpoint.query));
-  dispatch(altimeterChanged({ ...selectAltimeter(getState()), ...stored }));
+export const restoreAltimeter = (): AppThunk<Promise<void>> => async (dispatch) => {
+  const [stored] = await dispatch(load(altimeterCheckpoint.query));
+  if (stored) dispatch(altimeterChanged(stored));
 };

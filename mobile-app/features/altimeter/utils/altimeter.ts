@@ -1,20 +1,23 @@
-import { type Fix, SECOND_MS } from '@/features/shared';
+import type { SeaLevelFix } from '@/features/position';
+import { SECOND_MS } from '@/features/shared';
 import { pressureAltitudeM } from './atmosphere';
-import { isInCabinAt, showsCabin } from './cabin';
-import { calibrateByFix, calibrateByUser } from './calibrate';
+import { followCabin, isInCabinAt } from './cabin';
+import { calibrate } from './calibrate';
 import type { Calibration } from './calibration';
+import { firstOfRepeats, hasMovedOn, type ReportedHeight } from './frozen-height';
 import { hasAltitude, isGoodFix } from './gps-error';
 import { followFix, type GpsTrack } from './gps-track';
-import { isBelievable, livePressure, type PressureSample } from './pressure-gate';
+import { afterGoodFix, type KnownAltitude } from './known-altitude';
+import { isBelievable, type PressureSample } from './pressure-gate';
 
 /** All that the altimeter remembers. Its size is fixed, however long it runs. */
 export interface Altimeter {
   pressure: PressureSample | null;
   calibration: Calibration | null;
   gpsTrack: GpsTrack | null;
-  /** What a known altitude added to GPS, when there was no barometer to calibrate. */
-  gpsCorrection: { altOffsetM: number; ts: number } | null;
-  goodFixTs: number | null;
+  knownAltitude: KnownAltitude | null;
+  /** Where GPS first gave the height that it gives now. */
+  heightFirstSeen: ReportedHeight | null;
   cabinSeenTs: number | null;
 }
 
@@ -22,49 +25,40 @@ export const NEW_ALTIMETER: Altimeter = {
   pressure: null,
   calibration: null,
   gpsTrack: null,
-  gpsCorrection: null,
-  goodFixTs: null,
+  knownAltitude: null,
+  heightFirstSeen: null,
   cabinSeenTs: null,
 };
 
 /** A fix and a pressure sample this close in time were taken at the same height. */
 const SAME_MOMENT_MS = 3 * SECOND_MS;
 
+function pressureAltitudeAt({ pressure }: Altimeter, ts: number): number | null {
+  const isSameMoment = pressure && Math.abs(ts - pressure.ts) <= SAME_MOMENT_MS;
+  return isSameMoment ? pressureAltitudeM(pressure.pressureHpa) : null;
+}
+
 export const withPressure = (altimeter: Altimeter, sample: PressureSample): Altimeter =>
   isBelievable(sample, altimeter.pressure) ? { ...altimeter, pressure: sample } : altimeter;
 
-export function withFix(altimeter: Altimeter, fix: Fix): Altimeter {
-  const { pressure } = altimeter;
-  const isPaired = pressure && Math.abs(fix.ts - pressure.ts) <= SAME_MOMENT_MS;
-  const baroAltM = isPaired ? pressureAltitudeM(pressure.pressureHpa) : null;
-  const next = { ...altimeter };
+export function withFix(altimeter: Altimeter, fix: SeaLevelFix): Altimeter {
+  const next = { ...altimeter, cabinSeenTs: followCabin(altimeter.cabinSeenTs, fix) };
+  if (!hasAltitude(fix) || fix.reportedHeightM === null) return next;
 
-  if (hasAltitude(fix)) next.gpsTrack = followFix(altimeter.gpsTrack, fix);
+  const baroAltM = pressureAltitudeAt(altimeter, fix.ts);
+  if (baroAltM !== null) {
+    const reported = { lat: fix.lat, lon: fix.lon, heightM: fix.reportedHeightM, baroAltM };
+    next.heightFirstSeen = firstOfRepeats(altimeter.heightFirstSeen, reported);
+    const isFrozen = hasMovedOn(next.heightFirstSeen, reported);
+    if (isFrozen) return next;
+  }
 
-  const isCabin = showsCabin(fix, baroAltM);
-  if (isCabin !== null) next.cabinSeenTs = isCabin ? fix.ts : null;
+  next.gpsTrack = followFix(altimeter.gpsTrack, fix);
+  if (baroAltM === null || isInCabinAt(next.cabinSeenTs, fix.ts) || !isGoodFix(fix)) return next;
 
-  if (isGoodFix(fix) && baroAltM !== null && !isInCabinAt(next.cabinSeenTs, fix.ts)) {
-    next.calibration = calibrateByFix(altimeter.calibration, fix, baroAltM);
-    next.goodFixTs = fix.ts;
+  next.calibration = calibrate(altimeter.calibration, fix, baroAltM);
+  if (next.knownAltitude) {
+    next.knownAltitude = afterGoodFix(next.knownAltitude, { ts: fix.ts, baroAltM });
   }
   return next;
 }
-
-export function withKnownAltitude(altimeter: Altimeter, altitudeM: number, ts: number): Altimeter {
-  const pressure = livePressure(altimeter.pressure, ts);
-  if (pressure) {
-    const spot = { ts, baroAltM: pressureAltitudeM(pressure.pressureHpa) };
-    return { ...altimeter, calibration: calibrateByUser(altimeter.calibration, altitudeM, spot) };
-  }
-  if (!altimeter.gpsTrack) return altimeter;
-
-  const altOffsetM = altitudeM - altimeter.gpsTrack.belief.best.altitudeM;
-  return { ...altimeter, gpsCorrection: { altOffsetM, ts } };
-}
-
-export const withoutKnownAltitude = (altimeter: Altimeter): Altimeter => ({
-  ...altimeter,
-  calibration: altimeter.calibration?.setBy === 'user' ? null : altimeter.calibration,
-  gpsCorrection: null,
-});

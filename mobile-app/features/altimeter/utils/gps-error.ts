@@ -1,10 +1,8 @@
+import { UNRATED_ACCURACY_M } from '@/features/position';
 import type { Fix } from '@/features/shared';
 
 /** A fix that may calibrate is this accurate or better. */
 const GOOD_ACCURACY_M = 15;
-
-/** Stands in for an accuracy that the phone does not give. */
-const UNRATED_ACCURACY_M = 100;
 
 /** The part of GPS error that lasts for half an hour, so that no averaging removes it. */
 const LASTING_ERROR_M = 2;
@@ -13,11 +11,8 @@ export type AltitudeFix = Fix & { altitudeM: number };
 
 export const hasAltitude = (fix: Fix): fix is AltitudeFix => fix.altitudeM !== null;
 
-export const isGoodFix = (fix: Fix): fix is AltitudeFix =>
-  hasAltitude(fix) &&
-  fix.altitudeAccuracyM !== null &&
-  fix.accuracyM !== null &&
-  fix.accuracyM <= GOOD_ACCURACY_M;
+export const isGoodFix = (fix: AltitudeFix) =>
+  fix.altitudeAccuracyM !== null && fix.accuracyM !== null && fix.accuracyM <= GOOD_ACCURACY_M;
 
 /**
  * The typical error of a fix's altitude. The horizontal accuracy counts most, because it shows a

@@ -1,54 +1,58 @@
-import { type Belief, type Guess, observe, replace, surprise } from './belief';
+import { SECOND_MS } from '@/features/shared';
+import {
+  type Estimate,
+  type Measurement,
+  normalizedInnovation,
+  reinitialize,
+  update,
+} from './kalman-filter';
 
 /** A GPS error lasts about this long, so all the fixes in that time are worth one opinion. */
-const ERROR_MEMORY_S = 40;
+export const ERROR_MEMORY_S = 40;
 
-/** A fix this surprising counts half. Beyond it the weight falls away fast. */
-const HALF_WEIGHT_SURPRISE = 1.8;
+// In standard deviations from the estimate. Beyond the first, a fix's weight falls away fast.
+const HALF_WEIGHT_INNOVATION = 1.8;
+const DISAGREEING_INNOVATION = 3;
 
-const DISAGREEING_SURPRISE = 3;
-
-// A fix speaks for the time since the one before, up to a minute. After a break it speaks only for itself.
+// A fix speaks for the time since the one before, up to a minute. After a long break it speaks
+// only for its own second.
 const LONGEST_SAY_S = 60;
-const BREAK_S = 10 * 60;
-
-export const agrees = <Name extends string>(
-  belief: Belief<Name>,
-  name: NoInfer<Name>,
-  seen: Guess,
-) => surprise(belief, name, seen) < DISAGREEING_SURPRISE;
+const LONG_BREAK_S = 10 * 60;
 
 interface Weighing<Name extends string> {
-  belief: Belief<Name>;
-  /** The quantity that the fix measures. */
-  name: NoInfer<Name>;
-  seen: Guess;
+  estimate: Estimate<Name>;
+  measurement: Measurement<NoInfer<Name>>;
   /** The time since the fix before. */
   gapS: number;
-  /** How long GPS has agreed with the belief, less how long it has disagreed. */
+  /** The share of a whole opinion that the fix is worth. */
+  weight: number;
+  /** How long GPS has agreed with the estimate, less how long it has disagreed. */
   trustS: number;
 }
 
-/** Weighs one fix against a belief. Once GPS has used up the trust, the belief jumps to it. */
+/** A waking receiver's first fixes are its worst, so each counts in full in place of those before. */
+export const isWaking = (sinceTs: number, ts: number) => ts - sinceTs <= ERROR_MEMORY_S * SECOND_MS;
+
+export const weightAfterGap = (gapS: number) => Math.min(1, gapS / ERROR_MEMORY_S);
+
+/** The filter's update step, made robust. Once GPS has used up the trust, the estimate jumps to it. */
 export function weighFix<Name extends string>({
-  belief,
-  name,
-  seen,
+  estimate,
+  measurement,
   gapS,
+  weight,
   trustS,
 }: Weighing<Name>) {
-  const sayS = gapS > BREAK_S ? 1 : Math.min(gapS, LONGEST_SAY_S);
-  const trustLeftS = trustS + (agrees(belief, name, seen) ? sayS : -sayS);
+  const innovation = normalizedInnovation(estimate, measurement);
+  const isAgreed = innovation < DISAGREEING_INNOVATION;
+
+  const sayS = gapS > LONG_BREAK_S ? 1 : Math.min(gapS, LONGEST_SAY_S);
+  const trustLeftS = isAgreed ? trustS + sayS : trustS - sayS;
   if (trustLeftS < 0) {
-    return {
-      belief: replace(belief, name, seen),
-      trustS: 0,
-      jumpM: seen.value - belief.best[name],
-    };
+    return { estimate: reinitialize(estimate, measurement), trustS: 0, isAgreed: true };
   }
 
-  const freshness = Math.min(1, gapS / ERROR_MEMORY_S);
-  const plausibility = 1 / (1 + (surprise(belief, name, seen) / HALF_WEIGHT_SURPRISE) ** 4);
-  const variance = seen.variance / (freshness * plausibility);
-  return { belief: observe(belief, name, { ...seen, variance }), trustS: trustLeftS, jumpM: 0 };
+  const plausibility = 1 / (1 + (innovation / HALF_WEIGHT_INNOVATION) ** 4);
+  const variance = measurement.variance / (weight * plausibility);
+  return { estimate: update(estimate, { ...measurement, variance }), trustS: trustLeftS, isAgreed };
 }

@@ -13,12 +13,12 @@ import { loadHikeSummary } from '../services/past-hikes-service';
 import { ACTIVITY_NAMES } from '../utils/session';
 
 interface HikeSummaryProps {
-  sessionId: string;
+  hikeId: string;
 }
 
-export function HikeSummary({ sessionId }: HikeSummaryProps) {
+export function HikeSummary({ hikeId }: HikeSummaryProps) {
   const units = useAppSelector(selectUnits);
-  const summary = useLoaded(useCallback(() => loadHikeSummary(sessionId), [sessionId]));
+  const summary = useLoaded(useCallback(() => loadHikeSummary(hikeId), [hikeId]));
   if (!summary) return null;
 
   const { session, altitudes, stepMs } = summary;

@@ -27,7 +27,7 @@ export const endedSessions: Query<Session> = {
 
 /** The last altitude of each step. With `MAX`, SQLite takes the altitude from that same row. */
 export const sessionAltitudes = (id: string, stepMs: number) => ({
-  sql: `SELECT MAX(ts) AS ts, altitudeM FROM readings WHERE sessionId = ?
+  sql: `SELECT MAX(ts) AS ts, autoAltM + altOffsetM AS altitudeM FROM readings WHERE sessionId = ?
         GROUP BY CAST(readings.ts / ? AS INTEGER) ORDER BY ts`,
   params: [id, stepMs],
   row: z.object({ ts: z.number(), altitudeM: z.number() }),

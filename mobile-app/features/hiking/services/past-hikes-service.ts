@@ -26,7 +26,6 @@ export const loadHikeSummary =
     const [session] = await dispatch(load(sessionById(id)));
     if (!session) return null;
 
-    // Steps are whole minutes, because a calibration corrects only each minute's last reading.
     const stepMs =
       MINUTE_MS * Math.max(1, Math.ceil(session.elapsedMs / MINUTE_MS / MOST_CHART_STEPS));
     return { session, stepMs, altitudes: await dispatch(load(sessionAltitudes(id, stepMs))) };

@@ -1,17 +1,10 @@
 import { z } from 'zod';
-import { IMPOSSIBLE_JUMP_M, type Reading, readingSchema, riseBetweenM } from '@/features/altimeter';
+import { heightSchema, type Reading, riseBetweenM } from '@/features/altimeter';
 import { isRecent } from '@/features/shared';
 import { LONGEST_GAP_MS } from './trail';
 
 export const climbSchema = z.object({
-  last: readingSchema.pick({
-    ts: true,
-    altitudeM: true,
-    baroAltM: true,
-    source: true,
-    altOffsetM: true,
-    settledTs: true,
-  }),
+  last: heightSchema,
   /** While rising, the height below the top so far. Otherwise, the height above the bottom. */
   pendingM: z.number(),
   isRising: z.boolean(),
@@ -26,6 +19,9 @@ const DOUBTFUL_TURN_M = 30;
 /** Under trees, GPS alone wanders by more than that, and its ± says so. */
 const GPS_TURN_TIMES_ERROR = 3;
 
+/** Neither weather nor legs move the altitude this far between two samples. */
+const IMPOSSIBLE_JUMP_M = 100;
+
 function leastTurnM({ source, errorM }: Reading, isAdvancing: boolean): number {
   if (source === 'gps') return Math.max(DOUBTFUL_TURN_M, GPS_TURN_TIMES_ERROR * errorM);
   return isAdvancing ? CLEAR_TURN_M : DOUBTFUL_TURN_M;
@@ -35,8 +31,7 @@ function riseSinceM(last: Climb['last'], reading: Reading): number {
   const isOtherSensor = (last.source === 'gps') !== (reading.source === 'gps');
   if (isOtherSensor || !isRecent(last.ts, reading.ts, LONGEST_GAP_MS + 1)) return 0;
 
-  const isSameCalibration = last.settledTs === reading.settledTs;
-  const riseM = riseBetweenM(isSameCalibration ? last : { ...last, settledTs: null }, reading);
+  const riseM = riseBetweenM(last, reading);
   return reading.source === 'gps' && Math.abs(riseM) >= IMPOSSIBLE_JUMP_M ? 0 : riseM;
 }
 

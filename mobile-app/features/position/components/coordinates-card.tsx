@@ -24,7 +24,9 @@ export function CoordinatesCard() {
   return (
     <Panel padding="tight" style={styles.card}>
       <View accessible style={styles.words}>
-        <Label>{['Position', texts?.margin, texts?.age].filter(Boolean).join(' · ')}</Label>
+        <Label>
+          {[texts?.signal ?? 'Position', texts?.margin, texts?.age].filter(Boolean).join(' · ')}
+        </Label>
         <Figure size={FIGURE_SIZE.small}>{texts?.decimal ?? DASH}</Figure>
         <Caption>{texts?.dms ?? noFixReason}</Caption>
       </View>

@@ -9,7 +9,7 @@ async function jumpsAfter(...stages) {
 }
 
 describe('between two readings with good fixes', () => {
-  const start = { ts: 0, pressureHpa: 800, altitudeM: 2000, hasGoodFix: true };
+  const start = { ts: 0, pressureHpa: 800, autoAltM: 2000, hasGoodFix: true };
 
   test.each([
     { minutes: 30, hpa: -2, upM: 0, isJump: true },
@@ -25,7 +25,7 @@ describe('between two readings with good fixes', () => {
   ])(
     '$hpa hPa in $minutes min, $upM m higher, is a jump: $isJump',
     ({ minutes, hpa, upM, isJump }) => {
-      const now = { ...start, ts: minutes * 60_000, pressureHpa: 800 + hpa, altitudeM: 2000 + upM };
+      const now = { ...start, ts: minutes * 60_000, pressureHpa: 800 + hpa, autoAltM: 2000 + upM };
 
       expect(findPressureJump([start], now) !== null).toBe(isJump);
     },

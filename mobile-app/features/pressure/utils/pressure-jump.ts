@@ -64,7 +64,7 @@ export function findPressureJump(
     const start = starts.find(
       (from) =>
         from.hasGoodFix &&
-        Math.abs(now.altitudeM - from.altitudeM) < LEVEL_WITHIN_M &&
+        Math.abs(now.autoAltM - from.autoAltM) < LEVEL_WITHIN_M &&
         Math.abs(weatherChangeHpa(from, now)) >= JUMP_HPA,
     );
     return start ? jumpBetween(start, now, true) : null;

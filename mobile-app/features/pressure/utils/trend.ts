@@ -1,4 +1,4 @@
-import { isFirm, pressureMovedHpa, type Reading } from '@/features/altimeter';
+import { pressureMovedHpa, type Reading } from '@/features/altimeter';
 import { HOUR_MS } from '@/features/shared';
 import {
   hasOutdoorPressure,
@@ -14,13 +14,15 @@ const LONGEST_SPAN_MS = 12 * HOUR_MS;
 /** Over more height than this, the air's warmth hides the weather's share of the pressure. */
 export const COMPARABLE_WITHIN_M = 100;
 
+const SURE_ERROR_M = 12;
+
 export type Trend =
   | { label: 'deteriorating' | 'steady' | 'improving'; changeHpa: number }
   | { label: 'unknown'; lacks: 'barometer' | 'fix' | 'record' | 'sameHeight' };
 
 /** A known altitude that GPS does not bear out would pass for a change of weather. */
-const isVouchedFor = ({ hasGoodFix, altitudeM, gpsAltM }: Reading) =>
-  hasGoodFix && Math.abs(altitudeM - (gpsAltM ?? altitudeM)) < LEVEL_WITHIN_M;
+const isVouchedFor = ({ hasGoodFix, autoAltM, gpsAltM }: Reading) =>
+  hasGoodFix && Math.abs(autoAltM - (gpsAltM ?? autoAltM)) < LEVEL_WITHIN_M;
 
 /** The newest reading that is old enough, and whose height GPS vouched for. */
 export const findTrendStart = (history: Reading[], now: number) =>
@@ -35,10 +37,11 @@ export function measureTrend(start: PressureReading | undefined, now: Reading | 
   // Without GPS the altitude follows the pressure, and any storm would read as steady.
   if (!isVouchedFor(now)) return { label: 'unknown', lacks: 'fix' };
 
-  const heightChangeM = Math.abs(now.altitudeM - start.altitudeM);
+  const heightChangeM = Math.abs(now.autoAltM - start.autoAltM);
   if (heightChangeM > COMPARABLE_WITHIN_M) return { label: 'unknown', lacks: 'sameHeight' };
   // First fixes that are 30 m off would pass for 3 hPa of weather.
-  const isHeightSure = heightChangeM < LEVEL_WITHIN_M || (isFirm(start) && isFirm(now));
+  const isHeightSure =
+    heightChangeM < LEVEL_WITHIN_M || Math.max(start.errorM, now.errorM) < SURE_ERROR_M;
   if (!isHeightSure) return { label: 'unknown', lacks: 'fix' };
 
   const changeHpa = (weatherChangeHpa(start, now) * TREND_SPAN_MS) / (now.ts - start.ts);
@@ -49,11 +52,11 @@ export function measureTrend(start: PressureReading | undefined, now: Reading | 
 /** The pressures recorded near the latest height, each as it would have read at that height. */
 export function levelledPressures(history: Reading[]) {
   const readings = history.filter(hasOutdoorPressure).filter(isVouchedFor);
-  const hereM = readings.at(-1)?.altitudeM ?? 0;
+  const hereM = readings.at(-1)?.autoAltM ?? 0;
   return readings
-    .filter(({ altitudeM }) => Math.abs(altitudeM - hereM) <= COMPARABLE_WITHIN_M)
-    .map(({ ts, pressureHpa, altitudeM }) => ({
+    .filter(({ autoAltM }) => Math.abs(autoAltM - hereM) <= COMPARABLE_WITHIN_M)
+    .map(({ ts, pressureHpa, autoAltM }) => ({
       ts,
-      pressureHpa: pressureMovedHpa(pressureHpa, altitudeM, hereM),
+      pressureHpa: pressureMovedHpa(pressureHpa, autoAltM, hereM),
     }));
 }

@@ -12,7 +12,7 @@ export const hasOutdoorPressure = (reading: Reading | null): reading is Pressure
 
 /** The change of pressure that the change of height does not explain. */
 export const weatherChangeHpa = (from: PressureReading, to: PressureReading) =>
-  to.pressureHpa - pressureMovedHpa(from.pressureHpa, from.altitudeM, to.altitudeM);
+  to.pressureHpa - pressureMovedHpa(from.pressureHpa, from.autoAltM, to.autoAltM);
 
 export const describeChange = (changeHpa: number, units: Units) =>
   `${changeHpa < 0 ? 'fell' : 'rose'} ${formatPressure(Math.abs(changeHpa), units)}`;

@@ -1,7 +1,7 @@
-import type { Altitude } from '@/features/altimeter';
+import { breathedHeight, type Height, shownAltitudeM } from '@/features/altimeter';
 import type { Profile } from '@/features/settings';
 import { type Ascent, measureAscent } from './ascent';
-import { breathedHeight, type LastDay } from './last-day';
+import type { LastDay } from './last-day';
 import { assessRisk, rankOf, type Risk, type RiskLevel } from './risk';
 
 export interface Assessment extends Risk, Ascent {
@@ -14,14 +14,15 @@ export interface Assessment extends Risk, Ascent {
 }
 
 export function assess(
-  altitude: Altitude | null,
+  altitude: (Height & { isInCabin: boolean }) | null,
   lastDay: LastDay,
   profile: Profile | null,
 ): Assessment | null {
   const here = altitude && breathedHeight(altitude);
   if (!here) return null;
 
-  const { altitudeM, errorM } = here;
+  const { errorM } = here;
+  const altitudeM = shownAltitudeM(here);
   const { ascentM, knownAscentM, descentM, isAssumed } = measureAscent(here, lastDay);
   // Whole metres, as they are shown: a screen that reads 2,500 m must not say None.
   const riskAt = (atM: number, upM: number) =>

@@ -1,4 +1,4 @@
-import { type Height, isFirm, isVague, type Reading } from '@/features/altimeter';
+import { breathedHeight, type Height, isVague, type Reading } from '@/features/altimeter';
 import { DAY_MS, HOUR_MS, isRecent } from '@/features/shared';
 
 /** The reply to "How high were you this time yesterday?". A null altitude means "here". */
@@ -24,23 +24,15 @@ export interface LastDay {
 const LONGEST_GAP_MS = 36 * HOUR_MS;
 
 const statedHeight = (altitudeM: number): Height => ({
-  altitudeM,
+  ts: 0,
+  autoAltM: altitudeM,
   baroAltM: null,
   source: 'calibrated',
   altOffsetM: 0,
-  settledTs: null,
+  errorM: 0,
 });
 
-/** The height of the air being breathed. In a cabin only a barometer can tell it. */
-export function breathedHeight<Shown extends Height & { isInCabin: boolean }>(
-  shown: Shown,
-): Shown | null {
-  if (!shown.isInCabin) return shown;
-  if (shown.baroAltM === null) return null;
-  return { ...shown, altitudeM: shown.baroAltM, source: 'uncalibrated' };
-}
-
-function findYesterday(records: Reading[], answer: Answer | null, now: number): Yesterday {
+function findYesterday(records: Height[], answer: Answer | null, now: number): Yesterday {
   const thenTs = now - DAY_MS;
   const before = records.findLast(({ ts }) => ts < thenTs);
   const afterTs = records.find(({ ts }) => ts >= thenTs)?.ts ?? now;
@@ -77,11 +69,11 @@ function extremesOf(records: Height[]): Height[] {
   };
   for (const record of records) {
     if (record.baroAltM === null) kinds.pressureless.push(record);
-    else kinds[isFirm(record) ? 'firm' : 'unsettled'].push(record);
+    else kinds[record.source !== 'uncalibrated' ? 'firm' : 'unsettled'].push(record);
   }
   return Object.values(kinds).flatMap((kind) => [
-    ...lowestAndHighest(kind, ({ altitudeM, altOffsetM }) => altitudeM - altOffsetM),
-    ...lowestAndHighest(kind, ({ altitudeM, baroAltM }) => baroAltM ?? altitudeM),
+    ...lowestAndHighest(kind, ({ autoAltM }) => autoAltM),
+    ...lowestAndHighest(kind, ({ autoAltM, baroAltM }) => baroAltM ?? autoAltM),
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { formatAltitude } from '@/features/altimeter';
+import { formatAltitude, shownAltitudeM } from '@/features/altimeter';
 import { formatLength, type Units } from '@/features/shared';
 import type { Assessment } from './assessment';
 import type { LastDay } from './last-day';
@@ -45,7 +45,7 @@ export function describeYesterday(
   { basis, height }: LastDay['yesterday'],
   units: Units,
 ): string | null {
-  const altitude = height && formatLength(height.altitudeM, units);
+  const altitude = height && formatLength(shownAltitudeM(height), units);
   switch (basis) {
     case 'record':
       return null;

@@ -1,3 +1,6 @@
+import { ALTIMETER } from './format-2-altimeter';
+import { HIKES } from './format-2-hikes';
+
 /** An alert is one spell of its condition, and counts how often it has fired. */
 const ALERTS = `
   ALTER TABLE alerts ADD COLUMN kind TEXT NOT NULL DEFAULT '';
@@ -7,4 +10,4 @@ const ALERTS = `
   DELETE FROM checkpoints WHERE name = 'alertedRisk';
 `;
 
-export const FORMAT_2 = [ALERTS].join('');
+export const FORMAT_2 = [ALERTS, ALTIMETER, HIKES].join('');
