@@ -30,7 +30,7 @@ export function SimulatorPanel({ children }: SimulatorPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', top: '28%', right: -12 },
+  button: { position: 'absolute', top: '28%', right: 0, margin: 0 },
   sheet: {
     position: 'absolute',
     top: '35%',

@@ -20,7 +20,7 @@ export interface Story {
 /** Everest Base Camp in 12 days, with rest days at Namche and Dingboche. */
 const everest: Story = {
   title: 'A careful trek',
-  stop: { day: 7, time: '07:00', caption: 'Morning at Dingboche, on the way to Everest Base Camp' },
+  stop: { day: 7, time: '07:00', caption: 'Day 7 of the walk to Everest Base Camp' },
   glances: [
     { day: 1, time: '06:00', place: PLACES.kathmandu },
     { day: 1, time: '08:30', place: PLACES.lukla },
@@ -95,7 +95,7 @@ const cusco: Story = {
 /** Days above 3,000 m, and every night low in Zermatt. */
 const skiWeek: Story = {
   title: 'A ski week',
-  stop: { day: 5, time: '11:30', caption: 'Back on the Klein Matterhorn, after nights in Zermatt' },
+  stop: { day: 5, time: '11:30', caption: 'Up at 3,883 m again, after nights in Zermatt' },
   glances: [
     { day: 1, time: '09:00', place: PLACES.zurich },
     { day: 1, time: '19:00', place: PLACES.zermatt },
