@@ -6,7 +6,7 @@ import type { Site } from '../src/position';
 interface Weather extends Sky {
   /** The air is saturated up to this height, and dry and warmer above it. */
   cloudTopM: number;
-  windMs: number;
+  windMps: number;
 }
 
 const CLEAR: Weather = {
@@ -16,18 +16,18 @@ const CLEAR: Weather = {
   visibilityM: 40_000,
   precipMm: 0,
   cloudTopM: 0,
-  windMs: 2,
+  windMps: 2,
 };
 
 /** One kind of day after another, so that every week shows good, fair and bad cards. */
 const DAYS: Weather[] = [
-  { ...CLEAR, lowCloudPct: 85, highCloudPct: 14, cloudTopM: 1000, windMs: 3.4 },
-  { ...CLEAR, lowCloudPct: 10, highCloudPct: 26, cloudTopM: 500, windMs: 5 },
-  { ...CLEAR, lowCloudPct: 35, midCloudPct: 55, highCloudPct: 55, windMs: 7 },
-  { ...CLEAR, lowCloudPct: 100, midCloudPct: 95, precipMm: 2.4, cloudTopM: 10_000, windMs: 11 },
-  { ...CLEAR, lowCloudPct: 60, highCloudPct: 8, cloudTopM: 1300, windMs: 5.5 },
+  { ...CLEAR, lowCloudPct: 85, highCloudPct: 14, cloudTopM: 1000, windMps: 3.4 },
+  { ...CLEAR, lowCloudPct: 10, highCloudPct: 26, cloudTopM: 500, windMps: 5 },
+  { ...CLEAR, lowCloudPct: 35, midCloudPct: 55, highCloudPct: 55, windMps: 7 },
+  { ...CLEAR, lowCloudPct: 100, midCloudPct: 95, precipMm: 2.4, cloudTopM: 10_000, windMps: 11 },
+  { ...CLEAR, lowCloudPct: 60, highCloudPct: 8, cloudTopM: 1300, windMps: 5.5 },
   CLEAR,
-  { ...CLEAR, highCloudPct: 45, visibilityM: 14_000, windMs: 4 },
+  { ...CLEAR, highCloudPct: 45, visibilityM: 14_000, windMps: 4 },
 ];
 
 const GROUND_M = 400;
@@ -35,7 +35,7 @@ const LAYER_HEIGHTS_M = [GROUND_M, 800, 1000, 1500, 2000, 3000, 4200, 5600, 7200
 const SEA_LEVEL_TEMP_C = 18;
 const COOLING_C_PER_M = 0.0065;
 const INVERSION_C = 5;
-const WIND_CHILL_C_PER_MS = 0.7;
+const WIND_CHILL_C_PER_MPS = 0.7;
 const OVERHEAD_SUN_UVI = 10;
 const SATURATED_PCT = 98;
 const DRY_PCT = 48;
@@ -49,9 +49,9 @@ export function createStandInForecast(now: () => number): ForecastSource {
       const sunDegrees = getPosition(new Date(now()), site.lat, site.lon).altitude;
       return Promise.resolve({
         tempC: Math.round(tempC),
-        feelsC: Math.round(tempC - weather.windMs * WIND_CHILL_C_PER_MS),
+        feelsC: Math.round(tempC - weather.windMps * WIND_CHILL_C_PER_MPS),
         humidity: humidityPct,
-        windMs: weather.windMs,
+        windMs: weather.windMps,
         uvi: Math.round((OVERHEAD_SUN_UVI * Math.max(0, sunDegrees)) / 90),
         precipMm: weather.precipMm,
       });
@@ -87,7 +87,7 @@ function toColumn(weather: Weather): AirColumn {
   return {
     layers: LAYER_HEIGHTS_M.map((heightM) => layerAt(weather, heightM)),
     lowCloudPct: weather.lowCloudPct,
-    groundWindMs: weather.windMs,
+    groundWindMps: weather.windMps,
   };
 }
 

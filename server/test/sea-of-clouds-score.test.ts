@@ -7,7 +7,7 @@ const SUMMIT = { viewpointM: 1800, valleyM: 400 };
 const scoreAir = (air) => scoreSeaOfClouds(sky(), valleyAir(air), SUMMIT);
 
 test('is at its best over calm valley fog under an inversion', () => {
-  assert.equal(scoreAir({ cloudTopM: 1000, lidC: 6, groundWindMs: 1 }).pct, 95);
+  assert.equal(scoreAir({ cloudTopM: 1000, lidC: 6, groundWindMps: 1 }).pct, 95);
 });
 
 test('is 0 when the cloud swallows the viewpoint', () => {
@@ -23,7 +23,7 @@ test('drops without an inversion', () => {
 });
 
 test('drops in a strong wind', () => {
-  assert.deepEqual(scoreAir({ groundWindMs: 9 }), { pct: 10, hindrance: 'wind' });
+  assert.deepEqual(scoreAir({ groundWindMps: 9 }), { pct: 10, hindrance: 'wind' });
 });
 
 test('is 0 in rain', () => {
@@ -43,7 +43,7 @@ test("is unknown without the viewpoint's height", () => {
 });
 
 for (const [missing, air] of [
-  ['wind', { groundWindMs: null }],
+  ['wind', { groundWindMps: null }],
   ['low cloud cover', { lowCloudPct: null }],
   [
     'air below the viewpoint',

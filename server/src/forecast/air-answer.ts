@@ -54,7 +54,7 @@ function toColumn(hour: AnswerHour<(typeof VARIABLES)[number]>, groundM: number 
   return {
     layers: isComplete(ground) ? [ground, ...levelsAboveGround] : levelsAboveGround,
     lowCloudPct: hour.get('cloud_cover_low'),
-    groundWindMs: hour.get('wind_speed_10m'),
+    groundWindMps: hour.get('wind_speed_10m'),
   };
 }
 

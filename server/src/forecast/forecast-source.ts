@@ -7,6 +7,7 @@ export interface Conditions {
   feelsC: number | null;
   /** Relative, in percent. */
   humidity: number | null;
+  /** Metres a second, under the name that the API serves it by. */
   windMs: number | null;
   uvi: number | null;
   /** Per hour. */
@@ -33,7 +34,7 @@ export interface AirColumn {
   /** From the weather model's ground upwards, without the layers that lack a value. */
   layers: AirLayer[];
   lowCloudPct: number | null;
-  groundWindMs: number | null;
+  groundWindMps: number | null;
 }
 
 /** By the epoch milliseconds of each full UTC hour. */

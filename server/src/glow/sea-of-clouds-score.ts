@@ -13,7 +13,7 @@ const MIN_RISE_M = 300;
 /** Damp air alone leaves a chance, because weather models often miss valley fog. */
 const VALLEY_CLOUD_PCT: Ramp = { worst: 0, best: 60, floor: 0.4 };
 const INVERSION_C: Ramp = { worst: 0, best: 4, floor: 0.3 };
-const GROUND_WIND_MS: Ramp = { worst: 8, best: 3, floor: 0.1 };
+const GROUND_WIND_MPS: Ramp = { worst: 8, best: 3, floor: 0.1 };
 
 /** The chance of looking down on cloud from clear air. Null where an input is missing. */
 export function scoreSeaOfClouds(
@@ -25,8 +25,8 @@ export function scoreSeaOfClouds(
   if (viewpointM - valleyM < MIN_RISE_M) return { pct: 0, hindrance: 'lowViewpoint' };
   if (!sky || !valleyAir) return null;
 
-  const { layers, lowCloudPct, groundWindMs } = valleyAir;
-  if (sky.precipMm === null || lowCloudPct === null || groundWindMs === null) return null;
+  const { layers, lowCloudPct, groundWindMps } = valleyAir;
+  if (sky.precipMm === null || lowCloudPct === null || groundWindMps === null) return null;
 
   const cloudShare = cloudBelow(layers, viewpointM);
   const clearShare = clearAir(layers, viewpointM);
@@ -37,7 +37,7 @@ export function scoreSeaOfClouds(
     ['rain', rate(sky.precipMm, PRECIPITATION_MM)],
     ['fog', clearShare],
     ['clearValleys', cloudShare * rate(lowCloudPct, VALLEY_CLOUD_PCT)],
-    ['wind', rate(groundWindMs, GROUND_WIND_MS)],
+    ['wind', rate(groundWindMps, GROUND_WIND_MPS)],
     ['noInversion', rate(lidC, INVERSION_C)],
   ]);
 }

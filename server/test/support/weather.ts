@@ -15,7 +15,7 @@ export function valleyAir({ cloudTopM = 1000, lidC = 6, ...overrides } = {}) {
     tempC: 10 - heightM * 0.0065 + (heightM > cloudTopM ? lidC : 0),
     humidityPct: heightM > cloudTopM ? 40 : 100,
   }));
-  return { layers, lowCloudPct: 90, groundWindMs: 1, ...overrides };
+  return { layers, lowCloudPct: 90, groundWindMps: 1, ...overrides };
 }
 
 /** Ten days of hours around `nowMs`. */
