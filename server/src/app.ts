@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { fastify, type FastifyServerOptions, LogController } from 'fastify';
+import { fastify, type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 import { ApiError } from './http/api-error';
 import { sendError } from './http/send-error';
 import { addRoutes } from './routes';
@@ -16,6 +16,9 @@ interface AppOptions {
 /** Fastify's default is to wait for ever for a request that never finishes arriving. */
 const REQUEST_TIMEOUT_MS = 10_000;
 
+/** Longer than a forecast may take, and shorter than the 10 s that Docker waits before a kill. */
+const SHUTDOWN_GRACE_MS = 7000;
+
 export async function buildApp(sources: Sources, options: AppOptions) {
   const app = fastify({
     logger: options.logger,
@@ -30,9 +33,8 @@ export async function buildApp(sources: Sources, options: AppOptions) {
     throw new ApiError('not_found', 'There is no such route.');
   });
 
-  // A connection that is busy at shutdown would otherwise be kept alive for 72 s after its answer.
   app.addHook('preClose', (done) => {
-    app.server.keepAliveTimeout = 1;
+    endConnections(app.server);
     done();
   });
 
@@ -51,4 +53,12 @@ export async function buildApp(sources: Sources, options: AppOptions) {
 
   addRoutes(app, sources);
   return app;
+}
+
+/** A closing server waits for every open connection, so none may stay open for long. */
+function endConnections(server: FastifyInstance['server']): void {
+  // One that is busy would be kept alive for 72 s after its answer.
+  server.keepAliveTimeout = 1;
+  // One that never finishes its request would stay for ever, as closing stops Node's timeouts.
+  setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
 }

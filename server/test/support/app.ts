@@ -20,6 +20,7 @@ export async function startApp({ forecast: overrides = {}, ...options } = {}) {
   );
 
   return {
+    app,
     forecast,
     logLines,
     get: (url, request = {}) => app.inject({ url, ...request }),
