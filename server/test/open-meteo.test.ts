@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { createOpenMeteo } from '../src/forecast/open-meteo';
 import { currentAnswer, hourlyAnswer, startForecastServer } from './support/forecast-server';
 import { CONDITIONS } from './support/weather';
 
 const SITE = { lat: 46.56, lon: 7.98, elevationM: 1400 };
 const ANSWER_HOUR_MS = 3_600_000;
+const OVER_A_MEGABYTE = ' '.repeat(1_000_001);
 
 async function connect(t, respond, timeoutMs) {
   const { origin, queries } = await startForecastServer(t, respond);
@@ -110,6 +112,12 @@ test('fails with 502 on columns that are shorter than the hours', async (t) => {
 for (const [fault, respond, message] of [
   ['a refusal', (response) => response.writeHead(429).end('{"error":true}'), /status 429/],
   ['a dropped connection', (response) => response.destroy(), /could not be reached/],
+  ['a large answer, before its end', (response) => response.write(OVER_A_MEGABYTE), /over 1 MB/],
+  [
+    'a small answer that unzips to a large one',
+    (response) => response.setHeader('content-encoding', 'gzip').end(gzipSync(OVER_A_MEGABYTE)),
+    /over 1 MB/,
+  ],
   ['an empty body', (response) => response.end(), /broken JSON/],
   [
     'JSON that breaks off',

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { ApiError } from '../http/api-error';
 
+/** The largest real answer, a week of air columns, is under a tenth of this. */
+const MAX_ANSWER_MB = 1;
+const BYTES_PER_MB = 1_000_000;
+
 /** Every answer is validated, because Open-Meteo streams: a late failure still has status 200. */
 export async function fetchAnswer<Answer>(
   url: URL,
@@ -11,7 +15,7 @@ export async function fetchAnswer<Answer>(
   try {
     const response = await fetch(url, { signal });
     // Read even a refusal to its end, which frees the connection.
-    const body = await response.text();
+    const body = await readBody(response);
     if (!response.ok) throw failure(`answered with status ${response.status}`);
     return schema.parse(JSON.parse(body));
   } catch (error) {
@@ -22,6 +26,19 @@ export async function fetchAnswer<Answer>(
     if (error instanceof z.ZodError) throw failure(`sent an unexpected ${firstBadField(error)}`);
     throw failure('could not be reached');
   }
+}
+
+/** Counts the bytes as they are unpacked, since a streamed or zipped answer does not tell its size. */
+async function readBody(response: Response): Promise<string> {
+  const body: AsyncIterable<Uint8Array> | null = response.body;
+  const chunks = [];
+  let byteCount = 0;
+  for await (const chunk of body ?? []) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_ANSWER_MB * BYTES_PER_MB) throw failure(`sent over ${MAX_ANSWER_MB} MB`);
+    chunks.push(chunk);
+  }
+  return new TextDecoder().decode(Buffer.concat(chunks));
 }
 
 function failure(what: string): ApiError {
