@@ -31,3 +31,12 @@ test('does not keep a failure', async () => {
 
   assert.deepEqual(await cached('a', load(2)), '{"version":2}');
 });
+
+test('calls that find an expired answer share one new load', async () => {
+  const cached = createAnswerCache(1, () => 3000);
+  await cached('a', load(1));
+
+  const answers = await Promise.all([cached('a', load(2)), cached('a', load(3))]);
+
+  assert.deepEqual(answers, ['{"version":2}', '{"version":2}']);
+});

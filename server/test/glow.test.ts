@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startApp } from './support/app';
+import { START_MS, startApp } from './support/app';
+import { allNull, hourly, sky, valleyAir } from './support/weather';
 
 test('names the match, and gives seven days', async () => {
   const { get } = await startApp();
@@ -78,3 +79,20 @@ test("starts a new week at the destination's midnight", async () => {
 
   assert.equal(days[0].date, '2025-06-02');
 });
+
+const BLANK_COLUMN = { ...allNull(valleyAir()), layers: [] };
+
+for (const [part, blank] of [
+  ['sky', hourly(START_MS, () => allNull(sky()))],
+  ['air', { groundM: 400, columns: hourly(START_MS, () => BLANK_COLUMN) }],
+]) {
+  test(`does not keep a week whose ${part} is all null`, async () => {
+    const { get, forecast } = await startApp();
+    forecast[part].mock.mockImplementationOnce(async () => blank);
+
+    const first = (await get('/glow?q=Rigi')).json();
+    const second = (await get('/glow?q=Rigi')).json();
+
+    assert.deepEqual([first.days[0].seaCloudsPct, second.days[0].seaCloudsPct], [null, 95]);
+  });
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApp } from './support/app';
-import { CONDITIONS } from './support/weather';
+import { allNull, CONDITIONS } from './support/weather';
 
 test('gives the conditions, the sun and the nearest settlement for the position asked', async () => {
   const { get } = await startApp();
@@ -56,4 +56,24 @@ test('fetches again after 10 minutes', async () => {
   const { fetchedAt } = (await get('/weather?lat=46&lon=8')).json();
 
   assert.equal(fetchedAt, '2025-06-01T12:11:00.000Z');
+});
+
+test('does not keep conditions that are all null', async () => {
+  const { get, forecast } = await startApp();
+  forecast.conditions.mock.mockImplementationOnce(async () => allNull(CONDITIONS));
+
+  const first = (await get('/weather?lat=46&lon=8')).json();
+  const second = (await get('/weather?lat=46&lon=8')).json();
+
+  assert.deepEqual([first.tempC, second.tempC], [null, 2]);
+});
+
+test('keeps conditions that lack only some values', async () => {
+  const { get, forecast } = await startApp();
+  forecast.conditions.mock.mockImplementation(async () => ({ ...CONDITIONS, uvi: null }));
+
+  await get('/weather?lat=46&lon=8');
+  await get('/weather?lat=46&lon=8');
+
+  assert.equal(forecast.conditions.mock.callCount(), 1);
 });

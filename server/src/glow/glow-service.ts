@@ -3,7 +3,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { endOfDay } from 'date-fns/endOfDay';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import { createAnswerCache } from '../http/answer-cache';
+import { isWeekBlank } from '../forecast/blank';
+import { ALREADY_EXPIRED, createAnswerCache, type ExpiringAnswer } from '../http/answer-cache';
 import { ApiError } from '../http/api-error';
 import type { Place } from '../places/place';
 import type { Site } from '../position';
@@ -40,10 +41,7 @@ export function createGlowService(sources: Sources) {
     const { place } = matches.memo(q);
     if (!place) throw new ApiError('unknown_place', 'No place of that name is known.');
 
-    return cachedJson(`${place.name},${place.lat},${place.lon}`, async () => {
-      const answer = await loadGlow(sources, place);
-      return { answer, expiresAtMs: expiryMs(answer) };
-    });
+    return cachedJson(`${place.name},${place.lat},${place.lon}`, () => loadGlow(sources, place));
   };
 }
 
@@ -51,9 +49,9 @@ export function createGlowService(sources: Sources) {
 const LIFETIME_MS = 30 * millisecondsInMinute;
 
 /** A week also expires at the destination's midnight, so that it never starts on yesterday. */
-function expiryMs({ fetchedAt, timeZone }: GlowForecast): number {
-  const fetched = new TZDate(fetchedAt, timeZone);
-  return Math.min(fetched.getTime() + LIFETIME_MS, endOfDay(fetched).getTime());
+function expiryMs(fetchedAtMs: number, timeZone: string): number {
+  const midnight = endOfDay(new TZDate(fetchedAtMs, timeZone));
+  return Math.min(fetchedAtMs + LIFETIME_MS, midnight.getTime());
 }
 
 /** A code such as "VS" or "CO" tells a reader where a place is. GeoNames' own numbers do not. */
@@ -62,7 +60,7 @@ const READABLE_REGION = /^[A-Z]+$/;
 async function loadGlow(
   { forecast, gazetteer, now }: Sources,
   place: Place,
-): Promise<GlowForecast> {
+): Promise<ExpiringAnswer<GlowForecast>> {
   // The weather model has no real air under a summit's own cell, so that is read in the valley.
   const valley = gazetteer.lowestSettlement(place);
   const [skies, air] = await Promise.all([forecast.sky(place), forecast.air(valley ?? place)]);
@@ -75,7 +73,7 @@ async function loadGlow(
     valleyAir: air.columns,
   };
 
-  return {
+  const answer = {
     destination: place.name,
     region: READABLE_REGION.test(place.admin1) ? place.admin1 : null,
     country: place.country,
@@ -86,4 +84,6 @@ async function loadGlow(
     fetchedAt: new Date(nowMs).toISOString(),
     days: weekOutlook(scene, nowMs),
   };
+  const expiresAtMs = isWeekBlank(skies, air) ? ALREADY_EXPIRED : expiryMs(nowMs, place.timeZone);
+  return { answer, expiresAtMs };
 }

@@ -1,8 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getTimes } from 'suncalc';
 import { z } from 'zod';
+import { isBlank } from '../forecast/blank';
 import type { Conditions } from '../forecast/forecast-source';
-import { createAnswerCache, type ExpiringAnswer } from '../http/answer-cache';
+import { ALREADY_EXPIRED, createAnswerCache, type ExpiringAnswer } from '../http/answer-cache';
 import type { Position, Site } from '../position';
 import type { Sources } from '../sources';
 import { latitudeText, longitudeText, numberTextBetween } from '../validation';
@@ -57,5 +58,6 @@ async function loadWeather(
     sunset: sunset?.toISOString() ?? null,
     placeName: gazetteer.nearestSettlement(site)?.name ?? null,
   };
-  return { answer, expiresAtMs: fetchedAt.getTime() + LIFETIME_MS };
+  const expiresAtMs = isBlank(conditions) ? ALREADY_EXPIRED : fetchedAt.getTime() + LIFETIME_MS;
+  return { answer, expiresAtMs };
 }

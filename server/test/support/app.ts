@@ -3,9 +3,11 @@ import { createSampleGazetteer } from '../../dev/sample-gazetteer';
 import { buildApp } from '../../src/app';
 import { CONDITIONS, hourly, sky, valleyAir } from './weather';
 
+export const START_MS = Date.parse('2025-06-01T12:00:00Z');
+
 /** The app on the sample places, with a forecast that records its calls and a clock to set. */
 export async function startApp({ forecast: overrides = {}, ...options } = {}) {
-  let nowMs = Date.parse('2025-06-01T12:00:00Z');
+  let nowMs = START_MS;
   const logLines = [];
   const forecast = {
     conditions: mock.fn(async () => CONDITIONS),

@@ -24,3 +24,7 @@ export function hourly(nowMs, valueAt) {
   const timesMs = Array.from({ length: 240 }, (_, hour) => firstMs + hour * HOUR_MS);
   return new Map(timesMs.map((timeMs) => [timeMs, valueAt(new Date(timeMs))]));
 }
+
+export function allNull(values) {
+  return Object.fromEntries(Object.keys(values).map((name) => [name, null]));
+}
