@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { describeIssues, numberTextBetween, numberText, requiredText } from './validation';
@@ -14,6 +15,24 @@ const origin = z
   .url({ protocol: /^https?$/, error: ORIGIN_MESSAGE, abort: true })
   .refine((url) => new URL(url).href === `${new URL(url).origin}/`, ORIGIN_MESSAGE);
 
+const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
+/** These mean "every interface" to a listener, but no connection comes from them. */
+const UNSPECIFIED_ADDRESSES = ['0.0.0.0', '::'];
+
+/** Fastify alone would read a count of hops, such as 1, as the address 0.0.0.1. */
+function canMatchProxy(entry: string): boolean {
+  if (NAMED_RANGES.includes(entry)) return true;
+  if (UNSPECIFIED_ADDRESSES.includes(entry)) return false;
+  const [address = ''] = entry.split('/');
+  return isIP(address) !== 0;
+}
+
+const proxyList = requiredText.refine(
+  (list) => list.split(',').every((entry) => canMatchProxy(entry.trim())),
+  "must list your proxies' addresses or ranges, such as loopback,10.0.0.0/8",
+);
+
 const wholeNumber = z.int('must be a whole number');
 
 const importSchema = z.object({ PLACES_DB: requiredText });
@@ -22,7 +41,7 @@ const serverSchema = importSchema.extend({
   FORECAST_URL: requiredText.pipe(origin),
   HOST: requiredText.default('127.0.0.1'),
   PORT: numberTextBetween(0, MAX_PORT).pipe(wholeNumber).default(DEFAULT_PORT),
-  TRUST_PROXY: z.string().trim().optional(),
+  TRUST_PROXY: proxyList.optional(),
   REQUESTS_PER_MINUTE: numberText
     .pipe(wholeNumber.positive('must be over 0'))
     .default(DEFAULT_REQUESTS_PER_MINUTE),
