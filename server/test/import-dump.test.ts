@@ -83,6 +83,15 @@ for (const [fault, lines, message, options] of [
   });
 }
 
+for (const encoding of ['latin1', 'utf16le']) {
+  test(`refuses a dump saved as ${encoding}, whose accents would be lost`, async () => {
+    const paths = writeDump([]);
+    writeFileSync(paths.dumpPath, row('Säntis'), encoding);
+
+    await assert.rejects(importDump(paths), /Line 1 is not UTF-8/);
+  });
+}
+
 test('a missing places file is refused, not created', () => {
   const { folder, placesPath } = writeDump([]);
 

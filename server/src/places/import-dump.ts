@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
@@ -23,6 +24,9 @@ const LINES_PER_PROGRESS_REPORT = 50_000;
 
 /** Names arrive in no order, so SQLite's default of 2 MB would reread pages all the time. */
 const PAGE_CACHE_KIB = 32 * 1024;
+
+/** The encoding that keeps each byte as it is, as one character. */
+const RAW_BYTES = 'latin1';
 
 /** Builds a new places file beside the old one, and swaps it in only once it is complete. */
 export async function importDump(options: ImportOptions): Promise<ImportCounts> {
@@ -51,9 +55,10 @@ async function copyRows(
   let lines = 0;
   let places = 0;
 
-  const input = createReadStream(dumpPath, { signal });
-  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+  const input = createReadStream(dumpPath, { encoding: RAW_BYTES, signal });
+  for await (const rawLine of createInterface({ input, crlfDelay: Infinity })) {
     lines++;
+    const line = decodeUtf8(Buffer.from(rawLine, RAW_BYTES), lines);
     if (line.trim() === '') continue;
 
     const row = parseRow(line, lines);
@@ -69,4 +74,10 @@ async function copyRows(
 
   db.exec('COMMIT');
   return { lines, places };
+}
+
+/** Node by itself would read a dump in another encoding without a word, and lose its accents. */
+function decodeUtf8(bytes: Buffer, lineNumber: number): string {
+  if (isUtf8(bytes)) return bytes.toString();
+  throw new Error(`Line ${lineNumber} is not UTF-8. Unzip the dump, and import it as it is.`);
 }
