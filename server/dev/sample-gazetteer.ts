@@ -1,4 +1,5 @@
 import Database from 'libsql';
+import { countryName } from '../src/places/country-name';
 import { createGazetteer, type Gazetteer } from '../src/places/gazetteer';
 import { createGazetteerWriter } from '../src/places/gazetteer-writer';
 import type { PlaceKind, PlaceRecord } from '../src/places/place';
@@ -14,9 +15,8 @@ export function createSampleGazetteer(): Gazetteer {
   ];
   places.forEach(addPlace);
 
-  const countryNames = new Intl.DisplayNames('en', { type: 'region' });
   for (const country of new Set(places.map((place) => place.country))) {
-    addArea({ names: [countryNames.of(country) ?? country], country, admin1: null });
+    addArea({ names: [countryName(country)], country, admin1: null });
   }
   return createGazetteer(db);
 }

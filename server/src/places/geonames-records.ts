@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { LRUCache } from 'lru-cache';
+import { countryName } from './country-name';
 import type { GeoNamesRow } from './geonames-row';
 import type { AreaRecord, PlaceKind, PlaceRecord } from './place';
 
@@ -9,7 +10,9 @@ const KINDS: [RegExp, PlaceKind][] = [
   // Historical, abandoned and destroyed settlements can be visited, but name no one's position.
   [/^P\.PPL[HQW]$/, 'landscape'],
   [/^P\./, 'settlement'],
-  // Other terrain, parks and regions; lakes, reservoirs, glaciers, waterfalls and fjords.
+  // Valleys and regions, like districts, say where something is: "Pontresina, Engadin".
+  [/^(T\.VAL|L\.RGN|L\.AREA)$/, 'district'],
+  // Other terrain and parks; lakes, reservoirs, glaciers, waterfalls and fjords.
   [/^[TL]\.|^H\.(LK|LKS|LKC|RSV|GLCR|FLLS|FJD)$/, 'landscape'],
   // Huts, inns, resorts, viewpoints, observatories, towers, stations, castles and monasteries.
   [/^S\.(HUT|RHSE|RSRT|OBPT|OBS|TOWR|RSTN|CSTL|MSTY)$/, 'building'],
@@ -30,7 +33,7 @@ export function toPlaceRecord(row: GeoNamesRow): PlaceRecord | null {
     kind,
     name: row.name,
     asciiName: row.asciiName,
-    alternateNames: row.alternateNames,
+    alternateNames: [...row.alternateNames, ...namesAcrossBorder(row)],
     lat: row.lat,
     lon: row.lon,
     elevationM: bestElevationM(row),
@@ -50,6 +53,12 @@ export function toAreaRecord(row: GeoNamesRow): AreaRecord | null {
     country: row.country,
     admin1: isCountry ? null : row.admin1,
   };
+}
+
+/** Lets "Matterhorn, Italy" be found among the places of Switzerland alone. */
+function namesAcrossBorder({ name, country, borderCountries }: GeoNamesRow): string[] {
+  const otherCountries = borderCountries.filter((code) => code !== country);
+  return otherCountries.map((code) => `${name}, ${countryName(code)}`);
 }
 
 /** The terrain model cuts summits down, so it only fills in for a missing height or a false 0. */

@@ -5,16 +5,19 @@ import { describeIssues, latitudeText, longitudeText, numberText } from '../vali
 const COLUMN_COUNT = 19;
 
 const numberOrEmpty = z.preprocess((text) => (text === '' ? null : text), numberText.nullable());
+const commaList = z.string().transform((list) => list.split(',').filter(Boolean));
 
 const rowSchema = z.object({
   name: z.string(),
   asciiName: z.string(),
-  alternateNames: z.string().transform((names) => names.split(',').filter(Boolean)),
+  alternateNames: commaList,
   lat: latitudeText,
   lon: longitudeText,
   featureClass: z.string(),
   featureCode: z.string(),
   country: z.string(),
+  /** For a place on a border. Most such places lack it. */
+  borderCountries: commaList,
   admin1: z.string(),
   population: numberOrEmpty,
   elevation: numberOrEmpty,
@@ -43,6 +46,7 @@ export function parseRow(line: string, lineNumber: number): GeoNamesRow {
     featureClass: fields[6],
     featureCode: fields[7],
     country: fields[8],
+    borderCountries: fields[9],
     admin1: fields[10],
     population: fields[14],
     elevation: fields[15],

@@ -1,5 +1,5 @@
 import type { PlaceRecord } from './place';
-import { searchKey, searchWords } from './search-key';
+import { keyOf, searchKey, searchWords } from './search-key';
 
 /** A city beats a town even by an alternate name: "Geneva" is Genève, not the town in Illinois. */
 const CITY_POPULATION = 50_000;
@@ -36,6 +36,25 @@ export function rankedKeys(place: PlaceRecord): Map<string, number> {
   return ranks;
 }
 
+/** The places file keeps no kinds, but a rank tells its tier. */
+function tierAt(rank: number) {
+  const wholeNameRank = rank % ENDING_PENALTY;
+  return TIERS[Math.floor(wholeNameRank / RANKS_PER_TIER)];
+}
+
+export function isSettlementRank(rank: number): boolean {
+  const tier = tierAt(rank);
+  return tier === 'city' || tier === 'town' || tier === 'settlement';
+}
+
+export function isDistrictRank(rank: number): boolean {
+  return tierAt(rank) === 'district';
+}
+
+export function isWholeNameRank(rank: number): boolean {
+  return rank < ENDING_PENALTY;
+}
+
 function tierOf({ kind, population }: PlaceRecord): (typeof TIERS)[number] {
   if (kind !== 'settlement' || population < TOWN_POPULATION) return kind;
   return population < CITY_POPULATION ? 'town' : 'city';
@@ -59,5 +78,5 @@ function spellOutUmlauts(name: string): string {
 
 function endingKeys(name: string): string[] {
   const laterWords = searchWords(name).slice(1);
-  return laterWords.map((_, start) => laterWords.slice(start).join(''));
+  return laterWords.map((_, start) => keyOf(laterWords.slice(start)));
 }

@@ -1,4 +1,4 @@
-/** Raise it when the tables, keys or ranks change, so that the server refuses an older file. */
+/** The server refuses any other. Raise it when the tables, or the meaning of a key or rank, change. */
 export const FORMAT_VERSION = 1;
 
 export const SCHEMA = `

@@ -12,7 +12,9 @@ const USUAL_FORMS = new Map([
 ]);
 
 /** The words of a name, without case, accents or punctuation. */
-export function searchWords(text: string): string[] {
+export type Words = string[];
+
+export function searchWords(text: string): Words {
   const folded = text
     .normalize('NFKD')
     .toLowerCase()
@@ -23,6 +25,10 @@ export function searchWords(text: string): string[] {
 }
 
 /** What a name is stored and found under. It has no spaces, so "Jungfrau Joch" is Jungfraujoch. */
+export function keyOf(words: Words): string {
+  return words.join('');
+}
+
 export function searchKey(text: string): string {
-  return searchWords(text).join('');
+  return keyOf(searchWords(text));
 }

@@ -13,7 +13,7 @@ export function row(name, feature = 'T.PK', details = {}) {
   const { ascii = name, aka = '', lat = 46.5, lon = 8, country = 'CH', admin1 = 'BE' } = details;
   const { population = 0, elevation = '', dem = 1000, zone = 'Europe/Zurich' } = details;
   const what = [1, name, ascii, aka, lat, lon, ...feature.split('.')];
-  const where = [country, '', admin1, '', '', ''];
+  const where = [country, details.border ?? '', admin1, '', '', ''];
   return [...what, ...where, population, elevation, dem, zone, '2026-01-01'].join('\t');
 }
 
