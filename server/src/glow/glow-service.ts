@@ -1,12 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { endOfDay } from 'date-fns/endOfDay';
-import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { isWeekBlank } from '../forecast/blank';
 import { ALREADY_EXPIRED, createAnswerCache, type ExpiringAnswer } from '../http/answer-cache';
 import { ApiError } from '../http/api-error';
-import type { Place } from '../places/place';
 import type { Site } from '../position';
 import type { Sources } from '../sources';
 import { requiredText } from '../validation';
@@ -27,22 +25,13 @@ interface GlowForecast extends Site {
   days: DayOutlook[];
 }
 
-const MAX_CACHED_PLACES = 5000;
+const MAX_CACHED_SEARCHES = 5000;
 
 export function createGlowService(sources: Sources) {
-  // Without this, the search would cost more than all the rest of a cached answer.
-  const matches = new LRUCache<string, { place?: Place }>({
-    max: MAX_CACHED_PLACES,
-    memoMethod: (query) => ({ place: sources.gazetteer.search(query) }),
-  });
-  const cachedJson = createAnswerCache(MAX_CACHED_PLACES, sources.now);
+  const cachedJson = createAnswerCache(MAX_CACHED_SEARCHES, sources.now);
 
-  return ({ q }: z.infer<typeof glowQuerySchema>): Promise<string> => {
-    const { place } = matches.memo(q);
-    if (!place) throw new ApiError('unknown_place', 'No place of that name is known.');
-
-    return cachedJson(`${place.name},${place.lat},${place.lon}`, () => loadGlow(sources, place));
-  };
+  return ({ q }: z.infer<typeof glowQuerySchema>): Promise<string> =>
+    cachedJson(q.toLowerCase(), () => loadGlow(sources, q));
 }
 
 /** Weather models are run again every few hours. */
@@ -59,8 +48,11 @@ const READABLE_REGION = /^[A-Z]+$/;
 
 async function loadGlow(
   { forecast, gazetteer, now }: Sources,
-  place: Place,
+  query: string,
 ): Promise<ExpiringAnswer<GlowForecast>> {
+  const place = gazetteer.search(query);
+  if (!place) throw new ApiError('unknown_place', 'No place of that name is known.');
+
   // The weather model has no real air under a summit's own cell, so that is read in the valley.
   const valley = gazetteer.lowestSettlement(place);
   const [skies, air] = await Promise.all([forecast.sky(place), forecast.air(valley ?? place)]);

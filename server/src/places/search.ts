@@ -9,11 +9,13 @@ import { searchWords, type Words } from './search-key';
  * place is said to be, so "Baden, Austria" never finds the Baden in Switzerland.
  */
 export function search(find: NameLookups, query: string): Place | undefined {
+  // A name can hold commas and fillers of its own.
   const typed = searchWords(query);
+  const named = find.byName(typed);
+  if (named) return named;
+
   const wordings = wordingsOf(query);
   return (
-    // A name can hold commas and fillers of its own.
-    find.byName(typed) ??
     firstFound(wordings, (words) => byNames(find, words)) ??
     firstFound(wordings, (words) => byNamesAndArea(find, words)) ??
     find.startingWith(typed)
