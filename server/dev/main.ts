@@ -8,8 +8,12 @@ import { createStandInSources } from './stand-in-sources';
 const host = process.env.HOST ?? '0.0.0.0';
 const port = Number(process.env.PORT ?? DEFAULT_PORT);
 
+// For an app whose simulated clock is set to another date, to which a real week would be past.
+const clockAheadMs = Number(process.env.CLOCK_AHEAD_MS ?? 0);
+const now = () => Date.now() + clockAheadMs;
+
 await runCommand('The dev server cannot start', async () => {
-  const app = await buildApp(createStandInSources(Date.now), {
+  const app = await buildApp(createStandInSources(now), {
     requestsPerMinute: DEFAULT_REQUESTS_PER_MINUTE,
     logger: { level: 'error' },
   });

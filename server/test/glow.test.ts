@@ -12,6 +12,7 @@ test('names the match, and gives seven days', async () => {
     destination: 'Rigi',
     region: 'SZ',
     country: 'CH',
+    countryName: 'Switzerland',
     elevationM: 1798,
     timeZone: 'Europe/Zurich',
     lat: 47.0567,

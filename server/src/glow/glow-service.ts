@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { isWeekBlank } from '../forecast/blank';
 import { ALREADY_EXPIRED, createAnswerCache, type ExpiringAnswer } from '../http/answer-cache';
 import { ApiError } from '../http/api-error';
+import { countryName } from '../places/country-name';
 import type { Site } from '../position';
 import type { Sources } from '../sources';
 import { requiredText } from '../validation';
@@ -20,6 +21,7 @@ interface GlowForecast extends Site {
   destination: string;
   region: string | null;
   country: string;
+  countryName: string;
   timeZone: string;
   fetchedAt: string;
   days: DayOutlook[];
@@ -69,6 +71,7 @@ async function loadGlow(
     destination: place.name,
     region: READABLE_REGION.test(place.admin1) ? place.admin1 : null,
     country: place.country,
+    countryName: countryName(place.country),
     elevationM: place.elevationM,
     timeZone: place.timeZone,
     lat: place.lat,

@@ -2,19 +2,30 @@ import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { getTimes } from 'suncalc';
 import { summarise } from './summary';
-import { bestOf, type Scene, viewGlow, type Viewing, viewSeaOfClouds } from './viewing';
+import { bestOf, type Scene, type Sight, viewGlow, type Viewing, viewSeaOfClouds } from './viewing';
+
+/** One sight at its best time. With these, a client can pass over what is already past. */
+interface Moment {
+  sight: Sight;
+  pct: number;
+  at: string;
+  summary: string;
+}
 
 export interface DayOutlook {
   date: string;
+  endsAt: string;
   seaCloudsPct: number | null;
   sunriseGlowPct: number | null;
   sunsetGlowPct: number | null;
   bestTime: string | null;
   summary: string;
+  moments: Moment[];
 }
 
 const DAY_COUNT = 7;
@@ -35,21 +46,30 @@ const OBSERVER_HEIGHT_M = 0;
 const POLAR_MORNING_HOUR = 6;
 
 function dayOutlook(scene: Scene, noon: TZDate): DayOutlook {
-  const sun = getTimes(noon, scene.lat, scene.lon, OBSERVER_HEIGHT_M, -noon.getTimezoneOffset());
+  const minutesAheadOfUtc = -noon.getTimezoneOffset();
+  const sun = getTimes(noon, scene.lat, scene.lon, OBSERVER_HEIGHT_M, minutesAheadOfUtc);
   const morning = sun.sunrise ?? setHours(noon, POLAR_MORNING_HOUR);
 
   const sea = sun.alwaysDown ? null : viewSeaOfClouds(scene, morning.getTime());
   const sunrise = sun.sunrise && viewGlow(scene, 'sunrise', sun.sunrise.getTime());
   const sunset = sun.sunset && viewGlow(scene, 'sunset', sun.sunset.getTime());
-  const best = bestOf([sunrise, sunset, sea]);
+  const viewings = [sunrise, sunset, sea].filter((viewing) => viewing !== null);
+  const best = bestOf(viewings);
 
   return {
     date: format(noon, 'yyyy-MM-dd'),
+    endsAt: formatISO(startOfDay(addDays(noon, 1))),
     seaCloudsPct: sea?.pct ?? null,
     sunriseGlowPct: sunrise?.pct ?? null,
     sunsetGlowPct: sunset?.pct ?? null,
     bestTime: best && best.pct > 0 ? format(timeToBeThere(best, noon), 'HH:mm') : null,
     summary: summarise(best, sun),
+    moments: viewings.map((viewing) => ({
+      sight: viewing.sight,
+      pct: viewing.pct,
+      at: formatISO(timeToBeThere(viewing, noon)),
+      summary: summarise(viewing, sun),
+    })),
   };
 }
 
