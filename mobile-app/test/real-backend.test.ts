@@ -1,5 +1,6 @@
 import { startDevBackend } from '@/dev/e2e/dev-backend';
 import { getGlowForecast } from '@/features/cloud-glow/repositories/glow-api';
+import { PLACES_TO_TRY } from '@/features/cloud-glow/utils/places-to-try';
 import { createBackend } from '@/features/shared/adapters/backend';
 import { getWeather } from '@/features/weather/repositories/weather-api';
 
@@ -31,8 +32,13 @@ test('the app reads the server’s weather', async () => {
 test('the app reads the server’s glow forecast', async () => {
   expect(await getGlowForecast(client, 'rigi')).toMatchObject({
     destination: 'Rigi',
-    country: 'CH',
+    countryName: 'Switzerland',
+    days: Array(7).fill({ endsAt: expect.any(String), moments: expect.any(Array) }),
   });
+});
+
+test.each(PLACES_TO_TRY)('the server finds $name, a place to try', async ({ name }) => {
+  expect(await getGlowForecast(client, name)).toMatchObject({ destination: name });
 });
 
 test('text with a query’s own signs stays one unknown name', async () => {

@@ -6,7 +6,8 @@ import { forecastSchema, type GlowForecast } from './utils/forecast';
 interface Search {
   id: string;
   query: string;
-  status: 'searching' | 'found' | 'unknownPlace' | 'failed';
+  isPending: boolean;
+  failure: 'unknownPlace' | 'noAnswer' | null;
 }
 
 interface GlowState {
@@ -22,7 +23,9 @@ export const glowSlice = createSlice({
   initialState,
   reducers: {
     searchStarted(state, { payload }: PayloadAction<Pick<Search, 'id' | 'query'>>) {
-      state.search = { ...payload, status: 'searching' };
+      // Trying a search again leaves its message up until the outcome is known.
+      const failure = state.search?.query === payload.query ? state.search.failure : null;
+      state.search = { ...payload, isPending: true, failure };
     },
     // A slow answer finds a newer search in its place, and is dropped.
     searchAnswered(
@@ -30,11 +33,14 @@ export const glowSlice = createSlice({
       { payload: { id, forecast } }: PayloadAction<{ id: string; forecast: GlowForecast | null }>,
     ) {
       if (state.search?.id !== id) return;
-      state.search.status = forecast ? 'found' : 'unknownPlace';
+      state.search.isPending = false;
+      state.search.failure = forecast ? null : 'unknownPlace';
       if (forecast) state.last = { query: state.search.query, forecast };
     },
     searchFailed(state, { payload: id }: PayloadAction<string>) {
-      if (state.search?.id === id) state.search.status = 'failed';
+      if (state.search?.id !== id) return;
+      state.search.isPending = false;
+      state.search.failure = 'noAnswer';
     },
   },
   extraReducers: (builder) => builder.addCase(restoredAction('glow'), mergeRestored),

@@ -15,9 +15,7 @@ describe('10. a search in Cloud & Glow', () => {
 
     const cards = screen.getAllByTestId('glow-day');
     expect(cards).toHaveLength(7);
-    expect(cards[0]).toHaveTextContent(
-      /10%Sea of clouds11%Sunrise glow12%Sunset glowBest at 05:40/,
-    );
+    expect(cards[0]).toHaveTextContent(/Sea of clouds10%Sunrise glow11%Sunset glow12%.* at 21:14/);
   });
 
   test('is still there offline after a restart, with its date', async () => {

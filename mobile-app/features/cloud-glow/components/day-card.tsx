@@ -1,36 +1,37 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { View } from 'react-native';
-import { DASH } from '@/features/shared';
-import { Figure } from '@/features/shared/components/figure';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SPACE } from '@/constants/layout';
 import { Panel } from '@/features/shared/components/panel';
-import { Row } from '@/features/shared/components/row';
 import { Body, Caption, Label } from '@/features/shared/components/text';
-import type { GlowDay } from '../utils/forecast';
+import type { DayText } from '../glow-texts';
+import { ChanceBar } from './chance-bar';
 
-interface DayCardProps {
-  day: GlowDay;
-}
-
-export function DayCard({ day }: DayCardProps) {
-  const chances = [
-    { label: 'Sea of clouds', pct: day.seaCloudsPct },
-    { label: 'Sunrise glow', pct: day.sunriseGlowPct },
-    { label: 'Sunset glow', pct: day.sunsetGlowPct },
-  ];
-
+export function DayCard({ title, tag, chances, advice, reason }: DayText) {
   return (
-    <Panel accessible testID="glow-day" title={format(parseISO(day.date), 'EEEE d MMMM')}>
-      <Row cellWidth={76}>
-        {chances.map(({ label, pct }) => (
-          <View key={label}>
-            <Figure>{pct === null ? DASH : `${pct}%`}</Figure>
-            <Label>{label}</Label>
-          </View>
+    <Panel accessible testID="glow-day">
+      <View style={styles.heading}>
+        <Text variant="titleMedium" style={styles.title}>
+          {title}
+        </Text>
+        {tag !== null && <Label>{tag}</Label>}
+      </View>
+      <View style={styles.chances}>
+        {chances.map((chance) => (
+          <ChanceBar key={chance.name} {...chance} />
         ))}
-      </Row>
-      <Body>{day.bestTime === null ? 'No best time' : `Best at ${day.bestTime}`}</Body>
-      <Caption>{day.summary}</Caption>
+      </View>
+      {advice !== undefined && (
+        <View>
+          <Body>{advice}</Body>
+          {reason !== undefined && <Caption>{reason}</Caption>}
+        </View>
+      )}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.s },
+  title: { flex: 1, fontWeight: '700' },
+  chances: { gap: SPACE.xs },
+});

@@ -1,46 +1,36 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SPACE } from '@/constants/layout';
-import { selectUnits } from '@/features/settings';
-import { formatDateTime, formatLength } from '@/features/shared';
 import { Footnote } from '@/features/shared/components/footnote';
-import { Caption } from '@/features/shared/components/text';
+import { Body, Caption } from '@/features/shared/components/text';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
-import { selectLastGlow } from '../glow-slice';
+import { selectForecastText } from '../glow-texts';
+import { BestMomentCard } from './best-moment-card';
 import { DayCard } from './day-card';
+import { PlacesToTry } from './places-to-try';
 
 export function GlowResult() {
-  const units = useAppSelector(selectUnits);
-  const last = useAppSelector(selectLastGlow);
-  if (!last) {
-    return (
-      <Footnote>
-        Search for a place to see a week’s chances of standing above the clouds, and of a glowing
-        sunrise or sunset.
-      </Footnote>
-    );
-  }
+  const forecast = useAppSelector(selectForecastText);
+  if (!forecast) return <PlacesToTry />;
 
-  const { destination, region, country, elevationM, fetchedAt, days } = last.forecast;
+  const { destination, place, fetched, bestMoment, daysAhead, pastDays } = forecast;
   return (
     <>
       <View style={styles.heading}>
         <Text variant="headlineSmall" role="heading">
           {destination}
         </Text>
-        <Caption>
-          {[region, country, elevationM !== null && formatLength(elevationM, units)]
-            .filter(Boolean)
-            .join(' · ')}
-        </Caption>
-        <Caption>Forecast from {formatDateTime(fetchedAt, units)}</Caption>
+        <Caption>{place}</Caption>
+        <Caption>{fetched}</Caption>
+        {daysAhead.length === 0 && <Body>Every day of this forecast is past.</Body>}
       </View>
-      {days.map((day) => (
-        <DayCard key={day.date} day={day} />
+      {bestMoment && <BestMomentCard {...bestMoment} />}
+      {[...daysAhead, ...pastDays].map((day) => (
+        <DayCard key={day.title} {...day} />
       ))}
       <Footnote>
         The percentages are Hypso’s estimates from a forecast, and weaken after a day or two. A dash
-        means that data is missing. Times are local to the place.
+        means that data is missing. Days and times are local to the place.
       </Footnote>
     </>
   );

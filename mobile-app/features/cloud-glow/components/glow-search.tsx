@@ -28,7 +28,7 @@ export function GlowSearch() {
         searchAccessibilityLabel="Search"
         autoCorrect={false}
         value={text}
-        loading={search?.status === 'searching'}
+        loading={search?.isPending}
         onChangeText={setText}
         onSubmitEditing={submit}
         onIconPress={submit}
@@ -40,13 +40,13 @@ export function GlowSearch() {
           message={`Use ${LONGEST_QUERY} characters or fewer.`}
         />
       )}
-      {search?.status === 'unknownPlace' && (
+      {search?.failure === 'unknownPlace' && (
         <Notice
           title="No such place found"
-          message={`Check the spelling of “${search.query}”, or try a peak or town nearby.`}
+          message={`Check the spelling of “${search.query}”. Try the name alone, or a peak or town nearby.`}
         />
       )}
-      {search?.status === 'failed' && (
+      {search?.failure === 'noAnswer' && (
         <Notice
           title="Needs connection"
           message={`No new forecast for “${search.query}” could be fetched.`}

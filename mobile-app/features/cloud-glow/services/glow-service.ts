@@ -26,10 +26,11 @@ export const searchGlow =
     if (!isAnswered) dispatch(searchFailed(id));
   };
 
-/** Brings the last result up to date, unless the user is waiting for another. */
+/** Asks again for what the user asked for last, unless that is still under way. */
 export const refreshGlow = (): AppThunk => (dispatch, getState) => {
-  const last = selectLastGlow(getState());
-  if (last && selectSearch(getState())?.status !== 'searching') {
-    void dispatch(searchGlow(last.query));
-  }
+  const search = selectSearch(getState());
+  if (search?.isPending) return;
+
+  const query = search?.query ?? selectLastGlow(getState())?.query;
+  if (query !== undefined) void dispatch(searchGlow(query));
 };
