@@ -41,26 +41,26 @@ test('rolling the phone does not change the heading', () => {
 });
 
 test.each([
-  [350, 10, 20],
-  [10, 350, -20],
-  [-725, 0, 5],
-])('from %d° to %d° is a turn of %d°', (from, to, turn) => {
+  ['clockwise past north', 350, 10, 20],
+  ['anticlockwise past north', 10, 350, -20],
+  ['from a dial that has gone round twice', -725, 0, 5],
+])('a turn takes the short way %s', (_way, from, to, turn) => {
   expect(shortestTurnDeg(from, to)).toBe(turn);
 });
 
 test.each([
-  [359.6, '0° N'],
-  [-7, '353° N'],
-  [225, '225° SW'],
-])('%d° is written %s', (degrees, text) => {
+  ['is never written as 360°', 359.6, '0° N'],
+  ['is never negative', -7, '353° N'],
+  ['names its nearest point', 210, '210° SW'],
+])('a heading %s', (_rule, degrees, text) => {
   expect(formatHeading(degrees)).toBe(text);
 });
 
 test.each([
-  [21.9, true],
-  [22, false],
-  [67, false],
-  [67.1, true],
-])('a field of %d µT is disturbed: %p', (z, expected) => {
-  expect(isDisturbed({ x: 0, y: 0, z })).toBe(expected);
+  ['weaker than the Earth’s anywhere is disturbed', 21.9, true],
+  ['as weak as the Earth’s weakest is sound', 22, false],
+  ['as strong as the Earth’s strongest is sound', 67, false],
+  ['stronger than the Earth’s anywhere is disturbed', 67.1, true],
+])('a field %s', (_rule, strengthUt, expected) => {
+  expect(isDisturbed(strengthUt)).toBe(expected);
 });

@@ -4,7 +4,11 @@ import { DURATION_MS } from '@/constants/motion';
 import { selectIsLocationAllowed } from '@/features/position';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import { useWhileInView } from '@/features/shared/hooks/use-while-in-view';
-import { watchDeclination, watchMagneticHeading } from '../services/compass-service';
+import {
+  watchDeclination,
+  watchDisturbance,
+  watchMagneticHeading,
+} from '../services/compass-service';
 import { formatHeading, shortestTurnDeg } from '../utils/heading';
 
 const TURN = { duration: DURATION_MS.medium, easing: Easing.out(Easing.quad) };
@@ -22,26 +26,26 @@ export function useCompass(wantsTrueNorth: boolean) {
   useWhileInView(
     useCallback(() => {
       declinationDeg.current = null;
-      return canBeTrue
-        ? dispatch(watchDeclination((degrees) => (declinationDeg.current = degrees)))
-        : undefined;
+      if (!canBeTrue) return undefined;
+      return dispatch(watchDeclination((degrees) => (declinationDeg.current = degrees)));
     }, [canBeTrue, dispatch]),
   );
 
   useWhileInView(
     useCallback(() => {
-      function show(magneticDeg: number, isFieldDisturbed: boolean) {
+      function show(magneticDeg: number) {
         const headingDeg = magneticDeg + (declinationDeg.current ?? 0);
         // The dial's angle is never wrapped, so it turns the short way past north.
         const fromDeg = dialDeg.get();
         dialDeg.set(withTiming(fromDeg + shortestTurnDeg(fromDeg, -headingDeg), TURN));
         setHeading(formatHeading(headingDeg));
         setIsTrue(declinationDeg.current !== null);
-        setIsDisturbed(isFieldDisturbed);
       }
       return dispatch(watchMagneticHeading(show));
     }, [dialDeg, dispatch]),
   );
+
+  useWhileInView(useCallback(() => dispatch(watchDisturbance(setIsDisturbed)), [dispatch]));
 
   return { dialDeg, heading, isTrue, isDisturbed };
 }

@@ -1,6 +1,6 @@
 import { cross, lengthOf, toDegrees, type Vector } from '@/features/shared';
 
-// The Earth's field lies between these everywhere.
+// The Earth's field lies between these everywhere, in microtesla.
 const WEAKEST_UT = 22;
 const STRONGEST_UT = 67;
 
@@ -8,6 +8,7 @@ const STRONGEST_UT = 67;
 const UPRIGHT_SINE = 0.94;
 
 export const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+export const DEG_PER_POINT = 360 / POINTS.length;
 
 const wrapDeg = (degrees: number) => ((degrees % 360) + 360) % 360;
 
@@ -17,17 +18,21 @@ export const shortestTurnDeg = (fromDeg: number, toDeg: number) =>
 
 /** East and north are found level with the ground, so tilting the phone does not move them. */
 export function magneticHeadingDeg(field: Vector, up: Vector): number {
-  const east = cross(field, up);
-  const north = cross(up, east);
   const gravity = lengthOf(up);
+  const east = cross(field, up);
+  // The second product makes north longer than east by the factor `gravity`.
+  const north = cross(up, east);
 
   const isUpright = up.y / gravity > UPRIGHT_SINE;
-  const [eastward, northward] = isUpright ? [-east.z, -north.z] : [east.y, north.y];
-  return wrapDeg(toDegrees(Math.atan2(eastward, northward / gravity)));
+  const ahead = (direction: Vector) => (isUpright ? -direction.z : direction.y);
+  return wrapDeg(toDegrees(Math.atan2(ahead(east), ahead(north) / gravity)));
 }
 
-export const isDisturbed = (field: Vector) =>
-  lengthOf(field) < WEAKEST_UT || lengthOf(field) > STRONGEST_UT;
+export const isDisturbed = (strengthUt: number) =>
+  strengthUt < WEAKEST_UT || strengthUt > STRONGEST_UT;
 
-export const formatHeading = (degrees: number) =>
-  `${wrapDeg(Math.round(degrees))}° ${POINTS[Math.round(wrapDeg(degrees) / 45) % 8] ?? ''}`;
+export function formatHeading(degrees: number): string {
+  const wholeDeg = wrapDeg(Math.round(degrees));
+  const pointIndex = Math.round(wholeDeg / DEG_PER_POINT) % POINTS.length;
+  return `${wholeDeg}° ${POINTS[pointIndex] ?? ''}`;
+}
