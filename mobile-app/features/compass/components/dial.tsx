@@ -5,10 +5,14 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import Svg, { Circle, Line, Text } from 'react-native-svg';
 import { FIGURE_FONT } from '@/constants/typography';
 import { usePalette } from '@/features/shared/hooks/use-palette';
-import { POINTS } from '../utils/heading';
+import { DEG_PER_POINT, POINTS } from '../utils/heading';
 
 const SIZE = 288;
-const TICKS_DEG = Array.from({ length: 72 }, (_, index) => index * 5);
+
+const everyDeg = (step: number) => Array.from({ length: 360 / step }, (_, index) => index * step);
+
+const TICKS_DEG = everyDeg(5);
+const NUMERALS_DEG = everyDeg(30);
 
 interface DialProps {
   angleDeg: SharedValue<number>;
@@ -28,20 +32,33 @@ export const Dial = memo(function Dial({ angleDeg }: DialProps) {
             <Line
               key={degrees}
               y1={-95}
-              y2={degrees % 45 === 0 ? -83 : -89}
+              y2={NUMERALS_DEG.includes(degrees) ? -85 : -90}
               stroke={mutedText}
               transform={`rotate(${degrees})`}
             />
           ))}
+          {NUMERALS_DEG.map((degrees) => (
+            <Text
+              key={degrees}
+              dy={-73}
+              textAnchor="middle"
+              fontFamily={FIGURE_FONT}
+              fontSize={11}
+              fill={mutedText}
+              transform={`rotate(${degrees})`}
+            >
+              {String(degrees)}
+            </Text>
+          ))}
           {POINTS.map((point, index) => (
             <Text
               key={point}
-              dy={-64}
+              dy={-48}
               textAnchor="middle"
               fontFamily={FIGURE_FONT}
-              fontSize={point.length === 1 ? 20 : 11}
+              fontSize={point.length === 1 ? 20 : 10}
               fill={point === 'N' ? danger : text}
-              transform={`rotate(${index * 45})`}
+              transform={`rotate(${index * DEG_PER_POINT})`}
             >
               {point}
             </Text>
