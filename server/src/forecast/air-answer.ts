@@ -47,9 +47,8 @@ function toColumn(hour: AnswerHour<(typeof VARIABLES)[number]>, groundM: number 
     humidityPct: hour.get(`relative_humidity_${level}hPa`),
   }));
   // Levels under the ground carry plausible numbers, but they are extrapolated.
-  const levelsAboveGround = levels
-    .filter(isComplete)
-    .filter(({ heightM }) => groundM !== null && heightM > groundM);
+  const isAboveGround = ({ heightM }: AirLayer) => groundM !== null && heightM > groundM;
+  const levelsAboveGround = levels.filter(isComplete).filter(isAboveGround);
 
   return {
     layers: isComplete(ground) ? [ground, ...levelsAboveGround] : levelsAboveGround,

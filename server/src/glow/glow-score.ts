@@ -34,12 +34,12 @@ export function scoreGlow(
   const hazeShare = visibilityM === null ? NO_HINDRANCE : rate(visibilityM, VISIBILITY_M);
 
   return combine([
-    ['rain', rate(precipMm, PRECIPITATION_MM)],
-    ['fog', clearShare],
-    ['lowCloud', Math.max(lowCloudShare, aboveCloudShare)],
-    ['overcast', rate(upperCloudPct, DENSE_CLOUD_PCT)],
-    ['emptySky', rate(upperCloudPct, SPARSE_CLOUD_PCT)],
-    ['haze', Math.max(hazeShare, aboveCloudShare)],
+    { hindrance: 'rain', share: rate(precipMm, PRECIPITATION_MM) },
+    { hindrance: 'fog', share: clearShare },
+    { hindrance: 'lowCloud', share: Math.max(lowCloudShare, aboveCloudShare) },
+    { hindrance: 'overcast', share: rate(upperCloudPct, DENSE_CLOUD_PCT) },
+    { hindrance: 'emptySky', share: rate(upperCloudPct, SPARSE_CLOUD_PCT) },
+    { hindrance: 'haze', share: Math.max(hazeShare, aboveCloudShare) },
   ]);
 }
 

@@ -16,17 +16,20 @@ export interface Score {
   hindrance: Hindrance;
 }
 
-/** A hindrance, and the share of the chance that it leaves: from 0 (none) to 1 (all). */
-type Factor = [hindrance: Hindrance, share: number];
+interface Factor {
+  hindrance: Hindrance;
+  /** How much of the chance it leaves: from 0 (none) to 1 (all). */
+  share: number;
+}
 
 /** A forecast is never sure. */
 const BEST_PCT = 95;
 
 /** Multiplies the factors, since any one of them can spoil the view. The first wins a tie. */
 export function combine(factors: [Factor, ...Factor[]]): Score {
-  const chance = factors.reduce((product, [, share]) => product * share, 1);
-  const [hindrance] = factors.reduce((worst, factor) => (factor[1] < worst[1] ? factor : worst));
-  return { pct: Math.round(BEST_PCT * chance), hindrance };
+  const chance = factors.reduce((product, { share }) => product * share, 1);
+  const worst = factors.reduce((least, factor) => (factor.share < least.share ? factor : least));
+  return { pct: Math.round(BEST_PCT * chance), hindrance: worst.hindrance };
 }
 
 export interface Ramp {

@@ -34,10 +34,10 @@ export function scoreSeaOfClouds(
   if (cloudShare === null || clearShare === null || lidC === null) return null;
 
   return combine([
-    ['rain', rate(sky.precipMm, PRECIPITATION_MM)],
-    ['fog', clearShare],
-    ['clearValleys', cloudShare * rate(lowCloudPct, VALLEY_CLOUD_PCT)],
-    ['wind', rate(groundWindMps, GROUND_WIND_MPS)],
-    ['noInversion', rate(lidC, INVERSION_C)],
+    { hindrance: 'rain', share: rate(sky.precipMm, PRECIPITATION_MM) },
+    { hindrance: 'fog', share: clearShare },
+    { hindrance: 'clearValleys', share: cloudShare * rate(lowCloudPct, VALLEY_CLOUD_PCT) },
+    { hindrance: 'wind', share: rate(groundWindMps, GROUND_WIND_MPS) },
+    { hindrance: 'noInversion', share: rate(lidC, INVERSION_C) },
   ]);
 }

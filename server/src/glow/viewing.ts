@@ -40,7 +40,9 @@ export function viewGlow(scene: Scene, sight: Sight, timeMs: number): Viewing | 
 
 /** The first wins a tie. */
 export function bestOf(viewings: (Viewing | null)[]): Viewing | null {
-  return viewings.filter((viewing) => viewing !== null).sort((a, b) => b.pct - a.pct)[0] ?? null;
+  const scored = viewings.filter((viewing) => viewing !== null);
+  const [best] = scored.sort((a, b) => b.pct - a.pct);
+  return best ?? null;
 }
 
 /** Cloud is that of the nearest hour. Precipitation is that of the hour which the time lies in. */

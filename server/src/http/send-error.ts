@@ -15,7 +15,9 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
-  return error.statusCode !== undefined && error.statusCode < FIRST_SERVER_FAULT_STATUS
+  const isClientFault =
+    error.statusCode !== undefined && error.statusCode < FIRST_SERVER_FAULT_STATUS;
+  return isClientFault
     ? new ApiError('bad_request', 'The request is malformed.')
     : new ApiError('internal_error', 'Something went wrong on the server.');
 }

@@ -23,6 +23,7 @@ export function createGazetteerWriter(db: Database.Database) {
     for (const [key, rank] of rankedKeys(place)) insertName.run(key, rank, fame(place), id);
 
     if (place.kind === 'settlement') {
+      // The index holds boxes, so a point is a box with no size.
       const { x, y, z } = toCartesianKm(place);
       insertSettlement.run(id, x, x, y, y, z, z);
     }

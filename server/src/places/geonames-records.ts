@@ -19,16 +19,16 @@ const KINDS: [RegExp, PlaceKind][] = [
   [/^A\.ADM[1-4]$/, 'district'],
 ];
 
-const COUNTRY_CODE = /^PCL(?!H)/;
-const REGION_CODE = 'ADM1';
+/** Every kind of political entity but a historical one. */
+const COUNTRY_FEATURE = /^PCL(?!H)/;
+const REGION_FEATURE = 'ADM1';
 
 const UNKNOWN_DEM = -9999;
 
 /** Null for a row that is no destination, or that lacks the country and clock to describe one. */
 export function toPlaceRecord(row: GeoNamesRow): PlaceRecord | null {
-  const feature = `${row.featureClass}.${row.featureCode}`;
-  const kind = KINDS.find(([pattern]) => pattern.test(feature))?.[1];
-  if (!kind || !row.name || !row.country || !timeZoneChecks.memo(row.timeZone)) return null;
+  const kind = kindOf(row);
+  if (!kind || !row.name || !row.country || !isKnownTimeZone(row.timeZone)) return null;
   return {
     kind,
     name: row.name,
@@ -46,13 +46,20 @@ export function toPlaceRecord(row: GeoNamesRow): PlaceRecord | null {
 
 /** Null for a row that is neither a country of today nor one of its regions. */
 export function toAreaRecord(row: GeoNamesRow): AreaRecord | null {
-  const isCountry = COUNTRY_CODE.test(row.featureCode);
-  if (!isCountry && row.featureCode !== REGION_CODE) return null;
+  const isCountry = COUNTRY_FEATURE.test(row.featureCode);
+  if (!isCountry && row.featureCode !== REGION_FEATURE) return null;
   return {
     names: [row.name, row.asciiName, ...row.alternateNames],
     country: row.country,
     admin1: isCountry ? null : row.admin1,
   };
+}
+
+function kindOf({ featureClass, featureCode }: GeoNamesRow): PlaceKind | undefined {
+  for (const [pattern, kind] of KINDS) {
+    if (pattern.test(`${featureClass}.${featureCode}`)) return kind;
+  }
+  return undefined;
 }
 
 /** Lets "Matterhorn, Italy" be found among the places of Switzerland alone. */
@@ -72,3 +79,5 @@ const timeZoneChecks = new LRUCache<string, boolean>({
   max: 1000,
   memoMethod: (name) => name !== '' && !Number.isNaN(tzOffset(name, new Date(0))),
 });
+
+const isKnownTimeZone = (name: string) => timeZoneChecks.memo(name);

@@ -21,9 +21,10 @@ const IS_IN_AREA = `(
     WHERE areas.key = :area AND areas.country = places.country
       AND (areas.admin1 IS NULL OR areas.admin1 = places.admin1)))`;
 
-const AREA_CODE = /^[a-z]{2,3}$/;
-
 const IN_AREA = `${MATCHES} WHERE key = :name AND ${IS_IN_AREA} ORDER BY rank, fame DESC LIMIT 1`;
+
+/** Such as CH, VS or SCT. The table of areas holds only their names. */
+const AREA_CODE = /^[a-z]{2,3}$/;
 
 /** A peak on a border has the villages of both sides within this distance. */
 const BORDER_KM = 15;

@@ -21,7 +21,8 @@ export function searchWords(text: string): Words {
     .replace(ACCENTS, '')
     .replace(APOSTROPHE_LETTERS, '')
     .replaceAll('ß', 'ss');
-  return (folded.match(WORD) ?? []).map((word) => USUAL_FORMS.get(word) ?? word);
+  const words = folded.match(WORD) ?? [];
+  return words.map((word) => USUAL_FORMS.get(word) ?? word);
 }
 
 /** What a name is stored and found under. It has no spaces, so "Jungfrau Joch" is Jungfraujoch. */
