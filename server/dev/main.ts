@@ -8,8 +8,8 @@ import { createStandInSources } from './stand-in-sources';
 const host = process.env.HOST ?? '0.0.0.0';
 const port = Number(process.env.PORT ?? DEFAULT_PORT);
 
-// For an app whose simulated clock is set to another date, to which a real week would be past.
-const clockAheadMs = Number(process.env.CLOCK_AHEAD_MS ?? 0);
+/** The app's simulator moves its clock, and says in each request how far. The weather follows. */
+let clockAheadMs = 0;
 const now = () => Date.now() + clockAheadMs;
 
 await runCommand('The dev server cannot start', async () => {
@@ -19,6 +19,10 @@ await runCommand('The dev server cannot start', async () => {
   });
   // Only the browser preview needs it: a phone app has no origin.
   await app.register(cors);
+  app.addHook<{ Querystring: { clockAheadMs?: string } }>('onRequest', ({ query }, _, done) => {
+    clockAheadMs = Number(query.clockAheadMs ?? 0);
+    done();
+  });
 
   const address = await app.listen({ host, port });
   console.log(`Hypso's dev server, with made-up weather: ${address}`);

@@ -87,3 +87,12 @@ test('the dev entry prints its address and lets a browser read a full week', asy
   const { days } = await response.json();
   assert.equal(days.filter((day) => day.seaCloudsPct !== null).length, 7);
 });
+
+test("the dev entry starts the week on a simulated phone's day", async (t) => {
+  const address = await addressOf(run(t, ['dev/main.ts']).child);
+  const clockAheadMs = Date.parse('2031-07-10T12:00Z') - Date.now();
+
+  const response = await fetch(`${address}/glow?q=Rigi&clockAheadMs=${clockAheadMs}`);
+
+  assert.equal((await response.json()).days[0].date, '2031-07-10');
+});

@@ -77,3 +77,13 @@ test('keeps conditions that lack only some values', async () => {
 
   assert.equal(forecast.conditions.mock.callCount(), 1);
 });
+
+test('fetches again when the clock is set back', async () => {
+  const { get, setClock } = await startApp();
+  await get('/weather?lat=46&lon=8');
+  setClock('2025-06-01T09:00:00Z');
+
+  const { fetchedAt } = (await get('/weather?lat=46&lon=8')).json();
+
+  assert.equal(fetchedAt, '2025-06-01T09:00:00.000Z');
+});
