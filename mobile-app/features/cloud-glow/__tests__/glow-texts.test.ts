@@ -1,5 +1,4 @@
-import { settingsChanged } from '@/features/settings';
-import { METRIC } from '@/features/shared';
+import { SWISS } from '@/dev/headless/phone';
 import { glowAnswer, glowDay } from '@/test/fakes/backend';
 import format1 from '@/test/fixtures/format-1/key-values.json';
 import { runApp } from '@/test/running-app';
@@ -11,9 +10,8 @@ const june = (dayAndTime) => Date.parse(`2027-06-${dayAndTime}+02:00`);
 const BEST_IN_THE_MORNING = glowDay(1, { sea: 90, sunrise: 80, sunset: 40 });
 
 /** The week from 1 June, as it reads at that time. `firstDays` replace the fake's own. */
-async function readAt(dayAndTime, firstDays = [], units = METRIC) {
-  const app = await runApp({ isOnline: true, now: june(dayAndTime) });
-  app.dispatch(settingsChanged({ units }));
+async function readAt(dayAndTime, firstDays = [], locale = SWISS) {
+  const app = await runApp({ isOnline: true, now: june(dayAndTime), locale });
   const week = glowAnswer('Rigi', june('01T04:00'));
   const days = [...firstDays, ...week.days.slice(firstDays.length)];
   app.backend.answer = async () => ({ status: 200, data: { ...week, days } });
@@ -100,7 +98,9 @@ describe('the week’s best moment', () => {
 });
 
 test('times follow a 12 hour clock', async () => {
-  const { bestMoment, daysAhead } = await readAt('01T04:00', [], { ...METRIC, clock: '12h' });
+  const locale = { ...SWISS, uses24HourClock: false };
+
+  const { bestMoment, daysAhead } = await readAt('01T04:00', [], locale);
 
   expect(bestMoment.when).toBe('Monday 7 June at 9:14 PM');
   expect(daysAhead[0].advice).toBe('Best: sunset glow at 9:14 PM');

@@ -14,6 +14,7 @@ const BAR_HEIGHT = 10;
 export function ChanceBar({ name, pct, isOver }: ChanceText) {
   const { tint, primary, text, mutedText } = usePalette();
   const { fontScale } = useWindowDimensions();
+  const chance = pct === null ? DASH : `${pct}%`;
   const isWorthSeeing = !isOver && pct !== null && pct > 0;
   const backgroundColor = isOver ? mutedText : primary;
 
@@ -29,11 +30,12 @@ export function ChanceBar({ name, pct, isOver }: ChanceText) {
         />
       </View>
       <Figure
+        aria-label={isOver ? `${chance}, past` : undefined}
         size={FIGURE_SIZE}
         color={isWorthSeeing ? text : mutedText}
         style={[styles.figure, { minWidth: FIGURE_WIDTH * fontScale }]}
       >
-        {pct === null ? DASH : `${pct}%`}
+        {chance}
       </Figure>
     </View>
   );

@@ -10,6 +10,7 @@ import { LONGEST_QUERY } from '../utils/forecast';
 
 export function GlowSearch() {
   const dispatch = useAppDispatch();
+  const palette = usePalette();
   const search = useAppSelector(selectSearch);
   const [text, setText] = useState('');
   const isTooLong = text.trim().length > LONGEST_QUERY;
@@ -32,7 +33,9 @@ export function GlowSearch() {
         onChangeText={setText}
         onSubmitEditing={submit}
         onIconPress={submit}
-        style={{ backgroundColor: usePalette().tint }}
+        placeholderTextColor={palette.mutedText}
+        inputStyle={{ color: palette.text }}
+        style={{ backgroundColor: palette.tint }}
       />
       {isTooLong && (
         <Notice
