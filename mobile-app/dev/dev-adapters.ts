@@ -13,7 +13,11 @@ import { EXAMPLE_BUILD } from './stand-ins/build';
 const DEV_BACKEND_PORT = 8787;
 
 const done = () => Promise.resolve();
-const announce = (message: string) => done().then(() => showToast(message));
+
+function announce(message: string) {
+  showToast(message);
+  return done();
+}
 
 /** The dev backend runs on the machine that serves the app. */
 function createDevBackend() {
@@ -26,7 +30,10 @@ function createDevBackend() {
   // The backend knows nothing of the simulator's clock, so its answers would all look old.
   backend.interceptors.response.use((response: AxiosResponse<{ fetchedAt?: string }>) => {
     const { data } = response;
-    data.fetchedAt &&= new Date(Date.parse(data.fetchedAt) + getWorld().clockAheadMs).toISOString();
+    if (data.fetchedAt !== undefined) {
+      const simulatedTs = Date.parse(data.fetchedAt) + getWorld().clockAheadMs;
+      data.fetchedAt = new Date(simulatedTs).toISOString();
+    }
     return response;
   });
   return backend;

@@ -60,7 +60,8 @@ const recheckSilentGps = (): AppThunk<Promise<void>> => async (dispatch, getStat
   if (selectLiveFix(getState())) return;
   const accessBefore = selectLocationAccess(getState());
   await dispatch(syncGps());
-  if (selectLocationAccess(getState()) !== accessBefore) await dispatch(syncRecording());
+  const hasAccessChanged = selectLocationAccess(getState()) !== accessBefore;
+  if (hasAccessChanged) await dispatch(syncRecording());
 };
 
 export const startTicking =

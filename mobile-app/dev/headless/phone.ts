@@ -59,19 +59,26 @@ export const createPhone = (settings: Partial<Phone> & Pick<Phone, 'now'>): Phon
 });
 
 const done = () => Promise.resolve();
-const silent = () => () => undefined;
-const missingSensor = { isAvailable: () => Promise.resolve(false), watch: silent };
+const unsubscribe = () => undefined;
+const watchNothing = () => unsubscribe;
+const missingSensor = { isAvailable: () => Promise.resolve(false), watch: watchNothing };
 
 /** Adapters for one run of the app. The run before hears nothing more, as if it had been killed. */
 export function connect(phone: Phone): Adapters {
   const listeners: Listeners = {};
   phone.listeners = listeners;
-  const change = (settings: Partial<Phone>) =>
-    done().then(() => void Object.assign(phone, settings));
+
+  function change(settings: Partial<Phone>) {
+    Object.assign(phone, settings);
+    return done();
+  }
 
   const keyValue = {
     getItem: (key: string) => Promise.resolve(phone.values.get(key) ?? null),
-    setItem: (key: string, value: string) => done().then(() => void phone.values.set(key, value)),
+    setItem(key: string, value: string) {
+      phone.values.set(key, value);
+      return done();
+    },
   };
   const clock = {
     now: () => phone.now,
@@ -99,7 +106,7 @@ export function connect(phone: Phone): Adapters {
     },
     accelerometer: missingSensor,
     magnetometer: missingSensor,
-    heading: { watch: silent },
+    heading: { watch: watchNothing },
     sql: phone.sql,
     keyValue,
     backend: createAxios({ adapter: () => Promise.reject(new Error('There is no network.')) }),

@@ -4,10 +4,8 @@ import { openApp, press, reopen } from '../rendered-app';
 describe('onboarding', () => {
   test('asks for notifications only after saying why', async () => {
     const app = await openApp({ isOnboarded: false });
-    expect([screen.getByText(/For safety alerts/), app.notifier.timesAsked]).toEqual([
-      expect.anything(),
-      0,
-    ]);
+    expect(screen.getByText(/For safety alerts/)).toBeVisible();
+    expect(app.notifier.timesAsked).toBe(0);
 
     await press('Continue');
 
@@ -15,9 +13,9 @@ describe('onboarding', () => {
   });
 
   test.each([
-    ['notAsked', 1],
-    ['granted', 0],
-  ])('with the barometer %s names Motion & Fitness %d times', async (barometerAccess, count) => {
+    ['explains Motion & Fitness where the phone will ask for it', 'notAsked', 1],
+    ['leaves Motion & Fitness out where the barometer is free', 'granted', 0],
+  ])('%s', async (_rule, barometerAccess, count) => {
     await openApp({ isOnboarded: false, barometerAccess });
 
     expect(screen.queryAllByText('Motion & Fitness')).toHaveLength(count);

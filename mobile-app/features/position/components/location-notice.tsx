@@ -12,9 +12,10 @@ interface LocationNoticeProps {
 
 export function LocationNotice({ onEnable }: LocationNoticeProps) {
   const dispatch = useAppDispatch();
+  const access = useAppSelector(selectLocationAccess);
   const openSettings = () => void dispatch(openAppSettings());
 
-  switch (useAppSelector(selectLocationAccess)) {
+  switch (access) {
     case 'notAsked':
     case 'refused':
       return (

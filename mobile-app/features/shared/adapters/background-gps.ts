@@ -19,7 +19,7 @@ let hasRegisteredSinceLaunch = false;
 async function registerTask() {
   const isAndroid = Platform.OS === 'android';
   await Location.startLocationUpdatesAsync(TASK_NAME, {
-    // Android can lose the two intervals below and fall back on the accuracy's preset.
+    // Android can lose the distance and time intervals, and fall back on the accuracy's preset.
     // BestForNavigation is the only preset that still reports a hiker who stands still.
     accuracy: isAndroid ? Location.Accuracy.BestForNavigation : Location.Accuracy.Highest,
     distanceInterval: 0,
@@ -58,6 +58,7 @@ async function stopTask() {
   await Location.stopLocationUpdatesAsync(TASK_NAME);
 }
 
+/** A batch can be out of order, and can hold a fix twice. */
 function toOrderedFixes(locations: Location.LocationObject[]): DeviceFix[] {
   // Unlike its watches, iOS's tasks report heights above the ellipsoid, as Android always does.
   const fixes = locations.map((location) => toDeviceFix(location, 'ellipsoid'));

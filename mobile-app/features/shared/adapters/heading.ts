@@ -22,12 +22,19 @@ async function subscribe(onFailure: (error: unknown) => void) {
   return Location.watchHeadingAsync(reportHeading, onFailure);
 }
 
+/**
+ * iOS marks an unknown heading with any negative number. Android uses exactly -1: its other
+ * negative true headings are real, and come from adding a westerly declination near north.
+ */
+function toTrueDeg(trueHeading: number): number | null {
+  const isUnknown = Platform.OS === 'android' ? trueHeading === -1 : trueHeading < 0;
+  return isUnknown ? null : (trueHeading + 360) % 360;
+}
+
 function reportHeading({ magHeading, trueHeading }: Location.LocationHeadingObject) {
-  // iOS marks an unknown heading with any negative number. Android uses exactly -1: its other
-  // negative true headings are real, and come from adding a westerly declination near north.
-  if (magHeading < 0) return;
-  const hasTrueHeading = Platform.OS === 'android' ? trueHeading !== -1 : trueHeading >= 0;
-  const trueDeg = hasTrueHeading ? (trueHeading + 360) % 360 : null;
+  const hasHeading = magHeading >= 0;
+  if (!hasHeading) return;
+  const trueDeg = toTrueDeg(trueHeading);
 
   watchers.forEach((watcher) => watcher.onHeading({ magneticDeg: magHeading, trueDeg }));
 }

@@ -16,6 +16,7 @@ export function createSingleWatch(
   subscribe: (onFailure: OnError) => Promise<LocationSubscription>,
   onError: OnError,
 ): SingleWatch {
+  // Null while closed. It is kept as a promise, so that a watch can be closed while it opens.
   let current: Promise<LocationSubscription | null> | null = null;
 
   function open() {

@@ -19,7 +19,8 @@ export const system: System = {
 
   async getBatteryPct() {
     const fraction = await getBatteryLevelAsync();
-    return fraction < 0 ? null : Math.round(fraction * 100);
+    const isKnown = fraction >= 0;
+    return isKnown ? Math.round(fraction * 100) : null;
   },
 
   setScreenKeptOn,

@@ -33,9 +33,12 @@ function createVectorSensor(
   };
 }
 
+const unchanged = ({ x, y, z }: Vector) => ({ x, y, z });
+const reversed = ({ x, y, z }: Vector) => ({ x: -x, y: -y, z: -z });
+
 // iOS reports the pull of gravity, and Android the push against it.
-export const accelerometer = createVectorSensor(Accelerometer, ({ x, y, z }) =>
-  Platform.OS === 'ios' ? { x: -x, y: -y, z: -z } : { x, y, z },
+export const accelerometer = createVectorSensor(Accelerometer, (sample) =>
+  Platform.OS === 'ios' ? reversed(sample) : unchanged(sample),
 );
 
-export const magnetometer = createVectorSensor(Magnetometer, ({ x, y, z }) => ({ x, y, z }));
+export const magnetometer = createVectorSensor(Magnetometer, unchanged);

@@ -1,17 +1,17 @@
 export interface Plan {
   id: string;
   period: 'month' | 'year';
-  /** As the store writes it, in the buyer's currency. */
+  /** As the app store writes it, in the buyer's currency. */
   price: string;
 }
 
-/** What the store says of the subscription right now. */
+/** What the app store says of the subscription right now. */
 export interface BillingAnswer {
   pro: boolean;
   expiresAt: number | null;
 }
 
-/** The app store. A call rejects when the store cannot be reached or refuses. */
+/** The app store. A call rejects when it cannot be reached or refuses. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
   purchase(planId: string): Promise<BillingAnswer>;
@@ -19,5 +19,5 @@ export interface Billing {
   getEntitlement(): Promise<BillingAnswer>;
 }
 
-/** There is no store to reach, so trying again will not help. */
+/** There is no app store to reach, so trying again will not help. */
 export class BillingUnavailableError extends Error {}

@@ -11,7 +11,8 @@ const LONGEST_NOTE = 160;
 
 export function SosNoteForm() {
   const dispatch = useAppDispatch();
-  const [text, setText] = useState(useAppSelector(selectSosNote));
+  const savedNote = useAppSelector(selectSosNote);
+  const [text, setText] = useState(savedNote);
   const isTooLong = text.length > LONGEST_NOTE;
 
   function change(sosNote: string) {

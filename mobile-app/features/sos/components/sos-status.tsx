@@ -4,27 +4,15 @@ import type { PositionNews } from '../utils/position-news';
 
 type Status = 'opened' | SosFailure | PositionNews;
 
+const AFTER_FAILURE = 'Send it again, or call and read it out.';
+const AFTER_NEWS = 'Send again, so that help goes to the right place.';
+
 const TEXTS: Record<Status, { title: string; message: string }> = {
-  opened: {
-    title: 'Message opened',
-    message: 'You must send it yourself.',
-  },
-  smsFailed: {
-    title: 'The text message failed',
-    message: 'Send it again, or call and read it out.',
-  },
-  shareFailed: {
-    title: 'The message could not be shared',
-    message: 'Send it again, or call and read it out.',
-  },
-  better: {
-    title: 'There is a better position now',
-    message: 'Send again, so that help goes to the right place.',
-  },
-  moved: {
-    title: 'Your position has changed',
-    message: 'Send again, so that help goes to the right place.',
-  },
+  opened: { title: 'Message opened', message: 'You must send it yourself.' },
+  smsFailed: { title: 'The text message failed', message: AFTER_FAILURE },
+  shareFailed: { title: 'The message could not be shared', message: AFTER_FAILURE },
+  better: { title: 'There is a better position now', message: AFTER_NEWS },
+  moved: { title: 'Your position has changed', message: AFTER_NEWS },
 };
 
 interface SosStatusProps {

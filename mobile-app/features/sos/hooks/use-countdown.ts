@@ -11,11 +11,12 @@ export function useCountdown(seconds: number, onEnd: () => void): number {
   useEffect(() => {
     const endsAt = performance.now() + seconds * SECOND_MS;
     const timer = setInterval(() => {
-      const left = Math.max(0, Math.ceil((endsAt - performance.now()) / SECOND_MS));
-      setSecondsLeft(left);
-      if (left > 0) return;
-      clearInterval(timer);
-      end();
+      const leftMs = Math.max(0, endsAt - performance.now());
+      setSecondsLeft(Math.ceil(leftMs / SECOND_MS));
+      if (leftMs === 0) {
+        clearInterval(timer);
+        end();
+      }
     }, CHECK_EVERY_MS);
     return () => clearInterval(timer);
   }, [seconds]);

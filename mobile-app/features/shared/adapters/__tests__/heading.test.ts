@@ -13,21 +13,21 @@ function launch(os) {
 }
 
 it.each([
-  { os: 'android', trueHeading: -7, trueDeg: 353 },
-  { os: 'android', trueHeading: -1, trueDeg: null },
-  { os: 'android', trueHeading: 0, trueDeg: 0 },
-  { os: 'ios', trueHeading: -7, trueDeg: null },
-  { os: 'ios', trueHeading: 0, trueDeg: 0 },
-  { os: 'ios', trueHeading: 359, trueDeg: 359 },
-])('reads a true heading of $trueHeading on $os as $trueDeg', async (row) => {
-  const { heading, phone } = launch(row.os);
+  ['wraps Android’s true heading just west of north', 'android', -7, 353],
+  ['takes Android’s -1 for an unknown true heading', 'android', -1, null],
+  ['keeps due north on Android', 'android', 0, 0],
+  ['takes any negative true heading on iOS for unknown', 'ios', -7, null],
+  ['keeps due north on iOS', 'ios', 0, 0],
+  ['keeps a true heading just west of north on iOS', 'ios', 359, 359],
+])('%s', async (_rule, os, trueHeading, trueDeg) => {
+  const { heading, phone } = launch(os);
   const onHeading = jest.fn();
   heading.watch(onHeading, jest.fn());
   await settle();
 
-  phone.watches[0].send({ magHeading: 3, trueHeading: row.trueHeading });
+  phone.watches[0].send({ magHeading: 3, trueHeading });
 
-  expect(onHeading).toHaveBeenCalledWith({ magneticDeg: 3, trueDeg: row.trueDeg });
+  expect(onHeading).toHaveBeenCalledWith({ magneticDeg: 3, trueDeg });
 });
 
 it('drops a magnetic heading that iOS marks as unknown', async () => {

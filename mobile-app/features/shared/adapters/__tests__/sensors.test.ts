@@ -136,7 +136,7 @@ describe('accelerometer', () => {
   it.each([
     ['android', 1],
     ['ios', -1],
-  ])('reads z = +1 for a face-up phone, which %s reports as %d', (os, z) => {
+  ])('points out of a face-up screen, whichever sign %s gives', (os, z) => {
     runOn(os);
     accelerometer.watch(listener);
 

@@ -29,10 +29,10 @@ jest.mock('expo-keep-awake', () => {
 
 describe('battery', () => {
   it.each([
-    [0.4099999964, 41],
-    [0, 0],
-    [-1, null],
-  ])('reads a level of %d as %p', async (level, pct) => {
+    ['rounds an inexact level', 0.4099999964, 41],
+    ['keeps an empty battery', 0, 0],
+    ['takes a negative level for unknown', -1, null],
+  ])('%s', async (_rule, level, pct) => {
     getBatteryLevelAsync.mockResolvedValue(level);
 
     expect(await system.getBatteryPct()).toBe(pct);
