@@ -16,6 +16,7 @@ import { DoubleTapArea } from '@/features/shared/components/double-tap-area';
 import { FaultNotices } from '@/features/shared/components/fault-notices';
 import { Row } from '@/features/shared/components/row';
 import { Screen } from '@/features/shared/components/screen';
+import { TimeZoneNotice } from '@/features/shared/components/time-zone-notice';
 import { useAppNavigation } from '@/features/shared/hooks/use-app-navigation';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import { RiskCard } from '@/features/sickness-risk/components/risk-card';
@@ -55,6 +56,7 @@ export function DashboardScreen() {
         <LocationNotice onEnable={() => void dispatch(enableLocation())} />
         <BarometerNotice onAsk={() => void dispatch(askForBarometer())} />
         <DisagreementNotice />
+        <TimeZoneNotice />
         <FaultNotices />
         <ProEndingNotice />
         <RiskCard onPress={() => navigation.navigate('AltitudeSafety')} />

@@ -13,6 +13,8 @@ interface RuntimeState {
   lastStoredTs: number | null;
   isReady: boolean;
   locale: Locale;
+  /** Hermes keeps to this zone until the app restarts, whatever the phone changes to. */
+  launchTimeZone: string | null;
   build: Build;
   faults: Fault[];
 }
@@ -22,7 +24,7 @@ const initialState: RuntimeState = {
   frontSinceTs: null,
   lastStoredTs: null,
   isReady: false,
-  // Both are read from the phone before anything is shown.
+  // These three are read from the phone before anything is shown.
   locale: {
     region: null,
     usesFeet: false,
@@ -30,6 +32,7 @@ const initialState: RuntimeState = {
     uses24HourClock: true,
     timeZone: null,
   },
+  launchTimeZone: null,
   build: {
     version: '',
     communityUrl: null,
@@ -60,6 +63,7 @@ export const runtimeSlice = createSlice({
     },
     localeRead(state, { payload }: PayloadAction<Locale>) {
       state.locale = payload;
+      state.launchTimeZone ??= payload.timeZone;
     },
     becameReady(state, { payload: build }: PayloadAction<Build>) {
       state.build = build;
@@ -81,6 +85,7 @@ export const runtimeSlice = createSlice({
     selectLastStoredTs: (state) => state.lastStoredTs,
     selectIsReady: (state) => state.isReady,
     selectLocale: (state) => state.locale,
+    selectHasTimeZoneChanged: (state) => state.locale.timeZone !== state.launchTimeZone,
     selectBuild: (state) => state.build,
     selectFaults: (state) => state.faults,
   },
@@ -104,6 +109,7 @@ export const {
   selectLastStoredTs,
   selectIsReady,
   selectLocale,
+  selectHasTimeZoneChanged,
   selectBuild,
   selectFaults,
 } = runtimeSlice.selectors;

@@ -36,14 +36,16 @@ describe('2. a double tap on the dashboard', () => {
     await gesture('dashboard');
 
     expect(screen.getByTestId('summit-picture')).toHaveTextContent(
-      ['3,420 m', '46.5582, 7.9811', '46°33′29.5″N 7°58′52.0″E', '1 Jun 2027, 14:32'].join(''),
+      ['3,420 m', '46.5582, 7.9811', '46°33′29.5″N 7°58′52.0″E', '1 Jun 2027, 14:32', 'Hypso'].join(
+        '',
+      ),
     );
     expect(screen.queryByText('Pressure')).toBeNull();
   });
 
   test('lets Capture save a picture without the buttons', async () => {
     const app = await openApp();
-    const save = jest.spyOn(app.adapters.photoLibrary, 'savePictureOf').mockResolvedValue('saved');
+    const save = jest.spyOn(app.adapters.photoLibrary, 'takePictureOf');
     await gesture('dashboard');
 
     await press('Capture');

@@ -16,6 +16,8 @@ export const openAppSettings = () =>
 export const openLocationSettings = () =>
   attempt('open location settings', ({ system }) => system.openLocationSettings());
 
+export const restartApp = () => attempt('restart', ({ system }) => system.restartApp());
+
 export const logError =
   (message: string, cause: unknown): AppThunk =>
   (_dispatch, _getState, { log }) =>
