@@ -3,7 +3,6 @@ import { coreAdapters } from '@/features/shared/adapters';
 import { createBackend } from '@/features/shared/adapters/backend';
 import { share, takePictureOf } from '@/features/shared/adapters/pictures';
 import { showToast } from '@/features/shared/components/toast';
-import type { AxiosResponse } from 'axios';
 import Constants from 'expo-constants';
 import { switchableSensors } from './simulator/sensors';
 import { getWorld, IS_BROWSER } from './simulator/world';
@@ -25,16 +24,9 @@ function createDevBackend() {
   const backend = createBackend(`http://${host ?? 'localhost'}:${DEV_BACKEND_PORT}`);
   backend.interceptors.request.use((request) => {
     if (!getWorld().isOnline) throw new Error('The simulator is offline.');
+    // The dev backend follows the simulator's clock, or its answers would all look old.
+    request.params = { ...(request.params as object), clockAheadMs: getWorld().clockAheadMs };
     return request;
-  });
-  // The backend knows nothing of the simulator's clock, so its answers would all look old.
-  backend.interceptors.response.use((response: AxiosResponse<{ fetchedAt?: string }>) => {
-    const { data } = response;
-    if (data.fetchedAt !== undefined) {
-      const simulatedTs = Date.parse(data.fetchedAt) + getWorld().clockAheadMs;
-      data.fetchedAt = new Date(simulatedTs).toISOString();
-    }
-    return response;
   });
   return backend;
 }
