@@ -34,13 +34,10 @@ async function printTable(title: string, use: Use, subjects: Subject[]) {
   const scores: Score[] = [];
   for (const { name, runs } of subjects) {
     const score = await scoreOf(runs.flatMap(use));
-    if (!score) {
-      throw new Error(`${name} needs over 5 minutes of pressures and good fixes to be scored.`);
-    }
     console.log(scoreLine(name, score));
-    scores.push(score);
+    if (score) scores.push(score);
   }
-  console.log(scoreLine('All', totalOf(scores)));
+  if (scores.length > 1) console.log(scoreLine('All', totalOf(scores)));
 }
 
 async function main(files: string[]) {

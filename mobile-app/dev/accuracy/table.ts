@@ -20,7 +20,9 @@ const line = (name: string, cells: string[]) =>
 
 export const headingLine = (title: string) => line(title, Object.keys(COLUMNS));
 
-export function scoreLine(name: string, score: Score): string {
+export function scoreLine(name: string, score: Score | null): string {
+  if (!score) return line(name, ['  Not scored: too few pressures or good GPS heights.']);
+
   const cells = Object.values(COLUMNS).map((cellOf) => cellOf(score));
   return line(name, cells);
 }
