@@ -1,32 +1,30 @@
-import { selectRecentReadings, selectReading, selectThisMinute } from '@/features/altimeter';
+import { selectReading, selectRecentReadings, selectThisMinute } from '@/features/altimeter';
 import { createAppSelector, DAY_MS } from '@/features/shared';
-import { findPressureJump, LONGEST_SPAN_MS } from './utils/pressure-jump';
-import { findTrendStart, levelledPressures, measureTrend } from './utils/trend';
-import { hasOutdoorPressure } from './utils/weather-change';
+import { findChangeHere, thinOut } from './utils/change-here';
+import { LONGEST_JUMP_MS } from './utils/pressure-jump';
+import { levelledPressures, measureTrend } from './utils/trend';
+import { hasOutdoorPressure, isPlaced } from './utils/weather-change';
 
-const selectLastHour = createAppSelector(
-  [selectRecentReadings, selectThisMinute],
-  (history, minute) =>
-    history
-      .slice(history.findLastIndex(({ ts }) => ts < minute - LONGEST_SPAN_MS) + 1)
-      .filter(hasOutdoorPressure),
+/** Makes a selector of the readings with an outdoor pressure in the span that has just passed. */
+const pressuresWithin = (spanMs: number) =>
+  createAppSelector([selectRecentReadings, selectThisMinute], (readings, minute) => {
+    const lastTooOld = readings.findLastIndex(({ ts }) => ts < minute - spanMs);
+    return readings.slice(lastTooOld + 1).filter(hasOutdoorPressure);
+  });
+
+export const selectLastHour = pressuresWithin(LONGEST_JUMP_MS);
+
+const selectPlacedDay = createAppSelector([pressuresWithin(DAY_MS)], (readings) =>
+  readings.filter(isPlaced),
 );
 
-/** Undefined while there is no outdoor pressure to judge by. */
-export const selectPressureJump = createAppSelector(
-  [selectLastHour, selectReading],
-  (lastHour, reading) =>
-    hasOutdoorPressure(reading) ? findPressureJump(lastHour, reading) : undefined,
-);
+export const selectTrend = createAppSelector([selectPlacedDay, selectReading], measureTrend);
 
-const selectTrendStart = createAppSelector(
-  [selectRecentReadings, selectThisMinute],
-  findTrendStart,
-);
+export const selectDayOfPressure = createAppSelector([selectPlacedDay], levelledPressures);
 
-export const selectTrend = createAppSelector([selectTrendStart, selectReading], measureTrend);
+const selectThinnedDay = createAppSelector([selectPlacedDay], thinOut);
 
-export const selectDayOfPressure = createAppSelector(
-  [selectRecentReadings, selectThisMinute],
-  (history, minute) => levelledPressures(history.filter(({ ts }) => ts >= minute - DAY_MS)),
+export const selectChangeHere = createAppSelector(
+  [selectThinnedDay, selectReading],
+  (earlier, now) => (hasOutdoorPressure(now) ? findChangeHere(earlier, now) : null),
 );

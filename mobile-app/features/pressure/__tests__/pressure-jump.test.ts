@@ -1,6 +1,7 @@
+import { dismissAlert } from '@/features/alerts/services/alert-service';
 import { setKnownAltitude } from '@/features/altimeter';
 import { runApp } from '@/test/running-app';
-import { findPressureJump } from '../utils/pressure-jump';
+import { glanceAgain, twoGlances } from './glances';
 
 async function jumpsAfter(...stages) {
   const app = await runApp({ altitudeM: 2000 });
@@ -8,34 +9,63 @@ async function jumpsAfter(...stages) {
   return app.alerts('pressureJump').map(({ message }) => message);
 }
 
-describe('between two readings with good fixes', () => {
-  const start = { ts: 0, pressureHpa: 800, autoAltM: 2000, hasGoodFix: true };
-
+describe('between two glances', () => {
   test.each([
-    { minutes: 30, hpa: -2, upM: 0, isJump: true },
-    { minutes: 30, hpa: 2, upM: 0, isJump: true },
-    { minutes: 30, hpa: -1.9, upM: 0, isJump: false },
-    { minutes: 9.9, hpa: -3, upM: 0, isJump: false },
-    { minutes: 10, hpa: -3, upM: 0, isJump: true },
-    { minutes: 60, hpa: -3, upM: 0, isJump: true },
-    { minutes: 60.1, hpa: -3, upM: 0, isJump: false },
-    { minutes: 30, hpa: -5, upM: 19, isJump: true },
-    { minutes: 30, hpa: -5, upM: 20, isJump: false },
-    { minutes: 30, hpa: -3, upM: 15, isJump: false },
-  ])(
-    '$hpa hPa in $minutes min, $upM m higher, is a jump: $isJump',
-    ({ minutes, hpa, upM, isJump }) => {
-      const now = { ...start, ts: minutes * 60_000, pressureHpa: 800 + hpa, autoAltM: 2000 + upM };
+    ['a fall of exactly 2 hPa alerts', { weatherHpa: -2 }, 1],
+    ['so does a rise', { weatherHpa: 2 }, 1],
+    ['a smaller change does not', { weatherHpa: -1.9 }, 0],
+    ['a storm too large for the altimeter to follow alerts', { weatherHpa: -7 }, 1],
+    ['under 10 minutes is too short a span', { minutes: 9.9 }, 0],
+    ['10 minutes is long enough', { minutes: 10 }, 1],
+    ['an hour is still fast', { minutes: 60 }, 1],
+    ['over an hour is not', { minutes: 61 }, 0],
+    ['fixes within 30 m are one spot', { alongM: 29, upM: 1 }, 1],
+    ['fixes further apart are not', { alongM: 31, upM: 1 }, 0],
+    ['heights within 20 m are one spot', { fix: { altitudeM: 2019 } }, 1],
+    ['heights further apart are not', { fix: { altitudeM: 2020 } }, 0],
+    ['a poor fix proves no spot', { fix: { accuracyM: 16 } }, 0],
+  ])('%s', async (_title, between, count) => {
+    const app = await twoGlances({ minutes: 30, weatherHpa: -3, ...between });
 
-      expect(findPressureJump([start], now) !== null).toBe(isJump);
-    },
-  );
+    expect(app.alerts('pressureJump')).toHaveLength(count);
+  });
+
+  test('a dismissed alert stays quiet at the next glance', async () => {
+    const app = await twoGlances({ minutes: 20, weatherHpa: -3 });
+    await app.dispatch(dismissAlert('pressureJump'));
+
+    await glanceAgain(app, { minutes: 20, weatherHpa: -1 });
+
+    expect(app.alerts('pressureJump')).toHaveLength(1);
+  });
+});
+
+test('a storm on a level walk alerts', async () => {
+  const [message] = await jumpsAfter({ minutes: 60, speedMps: 1.2, upM: 1, weatherHpa: -3 });
+
+  expect(message).toMatch(/The weather may turn fast\.$/);
+});
+
+test('the share of a small rise is not weather', async () => {
+  const rise = { minutes: 30, speedMps: 1.2, upM: 15, weatherHpa: -1 };
+
+  expect(await jumpsAfter({ minutes: 10 }, rise)).toEqual([]);
+});
+
+test.each([
+  ['reports its speed', {}],
+  ['reports no speed', { speedMps: null }],
+])('a car window is not a storm, on a phone that %s', async (_title, fix) => {
+  const drive = { minutes: 20, speedMps: 28, upM: 1, fix };
+  const windowOpens = { ...drive, seconds: 10, weatherHpa: -2.5 };
+
+  expect(await jumpsAfter(drive, windowOpens, drive)).toEqual([]);
 });
 
 test('a storm at a hut alerts', async () => {
   const [message] = await jumpsAfter({ minutes: 10 }, { minutes: 50, weatherHpa: -3 });
 
-  expect(message).toMatch(/^Pressure fell 2\.0 hPa in .+ The weather may turn fast\.$/);
+  expect(message).toMatch(/^Pressure fell 2 hPa in .+ The weather may turn fast\.$/);
 });
 
 test('a storm without GPS alerts, and names the doubt', async () => {

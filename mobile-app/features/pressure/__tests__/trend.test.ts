@@ -1,77 +1,110 @@
 import { setKnownAltitude } from '@/features/altimeter';
 import { runApp } from '@/test/running-app';
 import { selectDayOfPressure, selectTrend } from '../pressure-selectors';
+import { selectTrendTexts } from '../pressure-texts';
+import { twoGlances } from './glances';
 
-async function lookAgain({
-  hoursLater = 3,
-  weatherHpa = 0,
-  upM = 0,
-  minutes = 4,
-  fix,
-  isPro = true,
-}) {
-  const app = await runApp({ altitudeM: 2000, isPro });
-  await app.pass({ seconds: 245, everyS: 5 });
+const lookAgain = (between) => twoGlances({ hours: 3, ...between }, { isPro: true });
 
-  app.mountain.weatherHpa = weatherHpa;
-  await app.relaunch({ hoursLater: hoursLater - minutes / 60, atM: 2000 + upM });
-  await app.pass({ minutes, everyS: 5, fix });
-  return app;
-}
+describe('at the same spot', () => {
+  test.each([
+    ['a fall of exactly 3 hPa in 3 h is deteriorating', -3, 3, 'deteriorating'],
+    ['a fall just short of that is steady', -2.9, 3, 'steady'],
+    ['a rise of exactly 3 hPa in 3 h is improving', 3, 3, 'improving'],
+    ['a rise just short of that is steady', 2.9, 3, 'steady'],
+    ['a longer span is scaled to 3 h', -6, 6, 'deteriorating'],
+    ['a slower fall that adds up to 3 hPa is not steady', -3, 6, 'slowlyFalling'],
+    ['a slower rise that adds up to 3 hPa is not steady', 3, 6, 'slowlyRising'],
+    ['a fall too large for the altimeter to follow is still seen', -12, 3, 'deteriorating'],
+    ['a reading under 3 h old is too young', 0, 2.9, 'unknown'],
+    ['a reading 12 h old still serves', 0, 12, 'steady'],
+    ['an older one does not', 0, 12.1, 'unknown'],
+  ])('%s', async (_title, weatherHpa, hours, label) => {
+    const app = await lookAgain({ weatherHpa, hours });
 
-test.each([
-  [-3.3, 3, 'deteriorating'],
-  [-2.9, 3, 'steady'],
-  [2.9, 3, 'steady'],
-  [3.3, 3, 'improving'],
-  [-5.8, 6, 'steady'],
-  [-6.2, 6, 'deteriorating'],
-  [0, 2.9, 'unknown'],
-  [0, 11.9, 'steady'],
-  [0, 12.1, 'unknown'],
-])('%d hPa in %d h is %s', async (weatherHpa, hoursLater, label) => {
-  expect((await lookAgain({ weatherHpa, hoursLater })).select(selectTrend).label).toBe(label);
-});
+    expect(app.select(selectTrend).label).toBe(label);
+  });
 
-test('a climb of 99 m is steady weather', async () => {
-  expect((await lookAgain({ upM: 99 })).select(selectTrend)).toEqual({
-    label: 'steady',
-    changeHpa: expect.closeTo(0, 1),
+  test('the text gives the change and the span as measured', async () => {
+    const app = await lookAgain({ hours: 10, weatherHpa: -9 });
+
+    expect(app.select(selectTrendTexts)).toMatchObject({
+      name: 'Slowly falling',
+      change: 'Fell 9 hPa in 10 h',
+    });
   });
 });
 
-test('a climb of 101 m hides the trend', async () => {
-  expect((await lookAgain({ upM: 101 })).select(selectTrend).lacks).toBe('sameHeight');
+describe('after a move', () => {
+  test('a climb within 100 m is steady weather', async () => {
+    const app = await lookAgain({ alongM: 2000, upM: 99 });
+
+    expect(app.select(selectTrendTexts).change).toBe('Hardly moved in 3 h');
+  });
+
+  test('the weather’s share is found whole', async () => {
+    const app = await lookAgain({ alongM: 2000, upM: 60, weatherHpa: -3 });
+
+    expect(app.select(selectTrend)).toMatchObject({ label: 'deteriorating', changeHpa: -3 });
+  });
+
+  test('a climb of over 100 m hides the trend', async () => {
+    const app = await lookAgain({ alongM: 2000, upM: 101 });
+
+    expect(app.select(selectTrend).lacks).toBe('sameHeight');
+  });
+
+  test('a climb leaves the chart flat', async () => {
+    const app = await lookAgain({ upM: 90 });
+
+    const [before, after] = app.select(selectDayOfPressure);
+
+    expect(after.pressureHpa).toBeNear(before.pressureHpa, 0.1);
+  });
 });
 
 test('a storm without GPS is not called steady', async () => {
-  expect((await lookAgain({ weatherHpa: -6, fix: null })).select(selectTrend).lacks).toBe('fix');
+  const app = await lookAgain({ weatherHpa: -6, fix: null });
+
+  expect(app.select(selectTrend).lacks).toBe('fix');
 });
 
-test('first fixes that are 40 m low raise no trend alert', async () => {
-  expect((await lookAgain({ minutes: 1, fix: { altitudeM: 1960 } })).alerts()).toEqual([]);
-});
+describe('the alert', () => {
+  test.each([
+    ['fires at the limit at the same spot', { weatherHpa: -3 }, 1],
+    [
+      'fires after a move, for a fall beyond the heights’ ±',
+      { weatherHpa: -7, alongM: 900, upM: 10 },
+      1,
+    ],
+    ['is not raised by a slow fall', { weatherHpa: -9, hours: 10 }, 0],
+    ['is not raised by first fixes that are 40 m low', { fix: { altitudeM: 1960 } }, 0],
+  ])('%s', async (_title, between, count) => {
+    const app = await lookAgain(between);
 
-test('a known altitude 50 m above GPS raises no trend alert', async () => {
-  const app = await lookAgain({});
+    expect(app.alerts('trend')).toHaveLength(count);
+  });
 
-  await app.dispatch(setKnownAltitude(2050));
-  await app.pass({ seconds: 5 });
+  test('fires on a level walk with the app open', async () => {
+    const app = await runApp({ isPro: true });
 
-  expect(app.alerts()).toEqual([]);
-});
+    await app.pass({ minutes: 200, everyS: 20, speedMps: 1, upM: 10, weatherHpa: -3.7 });
 
-test('a climb leaves the chart flat', async () => {
-  const pressures = (await lookAgain({ upM: 90 }))
-    .select(selectDayOfPressure)
-    .map(({ pressureHpa }) => pressureHpa);
+    expect(app.alerts('trend')).not.toEqual([]);
+  });
 
-  expect(Math.max(...pressures) - Math.min(...pressures)).toBeNear(0, 0.3);
-});
+  test('is not raised by a known altitude 50 m above GPS', async () => {
+    const app = await lookAgain({ alongM: 2000 });
 
-test.each([
-  [true, 1],
-  [false, 0],
-])('with Pro %p, a deteriorating trend makes %d alerts', async (isPro, count) => {
-  expect((await lookAgain({ weatherHpa: -5, isPro })).alerts('trend')).toHaveLength(count);
+    await app.dispatch(setKnownAltitude(2050));
+    await app.pass({ seconds: 5 });
+
+    expect(app.alerts()).toEqual([]);
+  });
+
+  test('comes only with Pro', async () => {
+    const app = await twoGlances({ hours: 3, weatherHpa: -5 });
+
+    expect(app.alerts()).toEqual([]);
+  });
 });

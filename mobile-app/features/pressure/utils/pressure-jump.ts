@@ -1,85 +1,110 @@
-import { formatSpan, HOUR_MS, MINUTE_MS, type Units } from '@/features/shared';
+// 2 hPa is also a climb of about 20 m, so the barometer alone cannot tell a jump from a hill.
+// Something else has to show that the height stayed the same.
+
+import { distanceBetweenM } from '@/features/position';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/features/shared';
 import {
-  describeChange,
+  isPlaced,
+  isSameSpot,
   LEVEL_WITHIN_M,
   type PressureReading,
   weatherChangeHpa,
+  wholeChangeHpa,
 } from './weather-change';
 
 const JUMP_HPA = 2;
 const SHORTEST_SPAN_MS = 10 * MINUTE_MS;
-export const LONGEST_SPAN_MS = HOUR_MS;
+export const LONGEST_JUMP_MS = HOUR_MS;
 
-// Without GPS, a phone counts as still if it recorded all along and its pressure moved only slowly.
-const LONGEST_GAP_MS = 2.5 * MINUTE_MS;
-const STILL_HPA = 1;
-const STILL_WINDOW_MS = 5 * MINUTE_MS;
+/** Readings further apart than this have a break in recording between them. */
+const BREAK_MS = 2 * MINUTE_MS;
 
-interface PressureJump {
+/** A runner's speed. In a vehicle, a window or a fan moves the pressure as much as a storm. */
+const ON_FOOT_MPS = 5;
+
+/** Weather seldom moves the pressure faster than this, and a climb or a lift usually does. */
+const GRADUAL = { hpa: 1, withinMs: 5 * MINUTE_MS };
+
+export interface PressureJump {
   changeHpa: number;
   spanMs: number;
   isHeightKnown: boolean;
 }
 
-const jumpBetween = (
-  from: PressureReading,
-  to: PressureReading,
-  isHeightKnown: boolean,
-): PressureJump => ({
-  changeHpa: isHeightKnown ? weatherChangeHpa(from, to) : to.pressureHpa - from.pressureHpa,
-  spanMs: to.ts - from.ts,
-  isHeightKnown,
-});
+const isJump = ({ changeHpa }: PressureJump) => Math.abs(changeHpa) >= JUMP_HPA;
 
-/** How far back the phone has been still with no good fix. */
-function stillSinceTs(lastHour: PressureReading[], now: PressureReading): number {
-  const later = [now];
-  let sinceTs = now.ts;
-  for (const reading of [...lastHour].reverse()) {
-    const hasMoved = later.some(
-      ({ ts, pressureHpa }) =>
-        ts - reading.ts <= STILL_WINDOW_MS &&
-        Math.abs(pressureHpa - reading.pressureHpa) > STILL_HPA,
-    );
-    if (hasMoved || reading.hasGoodFix || sinceTs - reading.ts > LONGEST_GAP_MS) break;
-    later.push(reading);
-    sinceTs = reading.ts;
-  }
-  return sinceTs;
+/** Whether the pressure has moved far and fast enough, be it by weather or by height. */
+export function mayStartJump(start: PressureReading, now: PressureReading): boolean {
+  const spanMs = now.ts - start.ts;
+  const isInSpan = spanMs >= SHORTEST_SPAN_MS && spanMs <= LONGEST_JUMP_MS;
+  return isInSpan && Math.abs(wholeChangeHpa(start, now)) >= JUMP_HPA;
+}
+
+/** The newest readings in a row that pass a test, which is also given the reading after each. */
+function latestRun(
+  readings: PressureReading[],
+  now: PressureReading,
+  passes: (reading: PressureReading, next: PressureReading) => boolean,
+): PressureReading[] {
+  const lastFailed = readings.findLastIndex(
+    (reading, index) => !passes(reading, readings[index + 1] ?? now),
+  );
+  return readings.slice(lastFailed + 1);
+}
+
+function isOnFoot(reading: PressureReading, next: PressureReading): boolean {
+  const reportedMps = Math.max(reading.speedMs ?? 0, next.speedMs ?? 0);
+  const coveredM = isPlaced(reading) && isPlaced(next) ? distanceBetweenM(reading, next) : 0;
+  const reachM = (ON_FOOT_MPS * (next.ts - reading.ts)) / SECOND_MS + (next.accuracyM ?? 0);
+  return reportedMps <= ON_FOOT_MPS && coveredM <= reachM;
+}
+
+function jumpAtSameSpot(beforeBreak: PressureReading[], now: PressureReading): PressureJump | null {
+  const start = beforeBreak.find((from) => mayStartJump(from, now) && isSameSpot(from, now));
+  if (!start) return null;
+  return { changeHpa: wholeChangeHpa(start, now), spanMs: now.ts - start.ts, isHeightKnown: true };
+}
+
+function jumpOnTheLevel(unbroken: PressureReading[], now: PressureReading): PressureJump | null {
+  const isLevel = ({ autoAltM }: PressureReading) =>
+    Math.abs(now.autoAltM - autoAltM) < LEVEL_WITHIN_M;
+  // A squall lifts the altitude for a while, though the fixes show that the phone has not moved.
+  const hasStayedLevel = (reading: PressureReading) => isLevel(reading) || isSameSpot(reading, now);
+
+  const level = latestRun(
+    unbroken,
+    now,
+    (from, next) => hasStayedLevel(from) && isOnFoot(from, next),
+  );
+  const changes = level
+    .filter((start) => start.hasGoodFix && isLevel(start) && mayStartJump(start, now))
+    .map((start) => ({
+      changeHpa: weatherChangeHpa(start, now, now.autoAltM - start.autoAltM),
+      spanMs: now.ts - start.ts,
+      isHeightKnown: true,
+    }));
+  return changes.find(isJump) ?? null;
+}
+
+function jumpWithoutGps(unbroken: PressureReading[], now: PressureReading): PressureJump | null {
+  const isSuddenAfter = (from: PressureReading) =>
+    [...unbroken, now]
+      .filter(({ ts }) => ts > from.ts && ts <= from.ts + GRADUAL.withinMs)
+      .some((to) => Math.abs(wholeChangeHpa(from, to)) > GRADUAL.hpa);
+
+  const gradual = latestRun(unbroken, now, (from) => !from.hasGoodFix && !isSuddenAfter(from));
+  const start = gradual.find((from) => mayStartJump(from, now));
+  if (!start) return null;
+  return { changeHpa: wholeChangeHpa(start, now), spanMs: now.ts - start.ts, isHeightKnown: false };
 }
 
 export function findPressureJump(
   lastHour: PressureReading[],
   now: PressureReading,
 ): PressureJump | null {
-  const starts = lastHour.filter(
-    ({ ts, pressureHpa }) =>
-      now.ts - ts >= SHORTEST_SPAN_MS &&
-      now.ts - ts <= LONGEST_SPAN_MS &&
-      Math.abs(now.pressureHpa - pressureHpa) >= JUMP_HPA,
-  );
-  if (starts.length === 0) return null;
+  const unbroken = latestRun(lastHour, now, (reading, next) => next.ts - reading.ts <= BREAK_MS);
+  if (!now.hasGoodFix) return jumpWithoutGps(unbroken, now);
 
-  if (now.hasGoodFix) {
-    const start = starts.find(
-      (from) =>
-        from.hasGoodFix &&
-        Math.abs(now.autoAltM - from.autoAltM) < LEVEL_WITHIN_M &&
-        Math.abs(weatherChangeHpa(from, now)) >= JUMP_HPA,
-    );
-    return start ? jumpBetween(start, now, true) : null;
-  }
-
-  const sinceTs = stillSinceTs(lastHour, now);
-  const start = starts.find(({ ts }) => ts >= sinceTs);
-  return start ? jumpBetween(start, now, false) : null;
-}
-
-export function describeJump(
-  { changeHpa, spanMs, isHeightKnown }: PressureJump,
-  units: Units,
-): string {
-  const change = describeChange(changeHpa, units);
-  const doubt = isHeightKnown ? '' : ', unless you changed height';
-  return `Pressure ${change} in ${formatSpan(spanMs)}. The weather may turn fast${doubt}.`;
+  const beforeBreak = lastHour.slice(0, lastHour.length - unbroken.length);
+  return jumpAtSameSpot(beforeBreak, now) ?? jumpOnTheLevel(unbroken, now);
 }
