@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import type { PlainRoute } from '@/config/routes';
 import { SPACE } from '@/constants/layout';
 import { selectHike } from '@/features/hiking';
@@ -8,6 +8,7 @@ import { Panel } from '@/features/shared/components/panel';
 import { Row } from '@/features/shared/components/row';
 import { Screen } from '@/features/shared/components/screen';
 import { Caption } from '@/features/shared/components/text';
+import { Touchable } from '@/features/shared/components/touchable';
 import { useAppNavigation } from '@/features/shared/hooks/use-app-navigation';
 import { usePalette } from '@/features/shared/hooks/use-palette';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
@@ -26,7 +27,7 @@ function Tool({ title, caption, icon, route }: ToolProps) {
   const navigation = useAppNavigation();
   return (
     <Panel padding="none" style={styles.grow}>
-      <TouchableRipple
+      <Touchable
         role="button"
         aria-label={title}
         accessibilityHint={caption}
@@ -40,7 +41,7 @@ function Tool({ title, caption, icon, route }: ToolProps) {
           </Text>
           <Caption>{caption}</Caption>
         </View>
-      </TouchableRipple>
+      </Touchable>
     </Panel>
   );
 }

@@ -4,12 +4,15 @@ import { selectUnits } from '@/features/settings';
 import {
   DASH,
   distanceQuantity,
+  formatDistance,
+  formatLength,
+  formatSpan,
   lengthQuantity,
   speedQuantity,
   type TileText,
   type Units,
 } from '@/features/shared';
-import { selectSpeedMps } from './hiking-slice';
+import { selectHike, selectIsRecording, selectSpeedMps } from './hiking-slice';
 import { averageSpeedMps, formatElapsed, type Session } from './utils/session';
 
 export function selectSpeedTile(state: RootState): TileText {
@@ -40,3 +43,18 @@ export const TOTALS: {
   { label: 'Elevation gain', format: ({ gainM }, units) => lengthQuantity(gainM, units) },
   { label: 'Average speed', format: formatAverage },
 ];
+
+/** As "4.32 km · 400 m up · 1 h 5 min". */
+export const formatTotals = ({ distanceM, gainM, elapsedMs }: Session, units: Units) =>
+  `${formatDistance(distanceM, units)} · ${formatLength(gainM, units)} up · ${formatSpan(elapsedMs)}`;
+
+function selectOpenHikeTitle(state: RootState): string {
+  if (!selectIsRecording(state)) return 'Hike paused';
+  return selectLiveFix(state) ? 'Recording a hike' : 'Hike waiting for GPS';
+}
+
+export function selectOpenHikeTexts(state: RootState) {
+  const hike = selectHike(state);
+  if (!hike) return null;
+  return { title: selectOpenHikeTitle(state), totals: formatTotals(hike, selectUnits(state)) };
+}
