@@ -3,11 +3,14 @@ import { TrendOutlook } from '@/features/pressure/components/trend-outlook';
 import { ProOnly } from '@/features/pro/components/pro-only';
 import { Screen } from '@/features/shared/components/screen';
 import { DataCredits } from '@/features/weather/components/data-credits';
+import { RefreshAction } from '@/features/weather/components/refresh-action';
+import { WeatherStatus } from '@/features/weather/components/weather-status';
 import { WeatherTiles } from '@/features/weather/components/weather-tiles';
 import { WeatherTips } from '@/features/weather/components/weather-tips';
 
 export const WeatherScreen = () => (
-  <Screen title="Weather">
+  <Screen title="Weather" actions={<RefreshAction />}>
+    <WeatherStatus />
     <WeatherTiles />
     <WeatherTips />
     <DataCredits />

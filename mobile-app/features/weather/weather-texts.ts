@@ -1,22 +1,24 @@
 import { format } from 'date-fns/format';
 import type { RootState } from '@/app/store-types';
+import { selectAltitude } from '@/features/altimeter';
 import { selectFix } from '@/features/position';
 import { selectUnits } from '@/features/settings';
 import {
   createAppSelector,
   DASH,
   formatAge,
+  formatLength,
   formatNumber,
-  speedQuantity,
-  temperatureQuantity,
   selectNow,
+  speedQuantity,
   startOfMinute,
+  temperatureQuantity,
   type TileText,
   type Units,
 } from '@/features/shared';
-import { describePlace, isStale } from './utils/snapshot';
+import { describePlace, otherHeightM } from './utils/snapshot';
 import { uvCategory } from './utils/uv';
-import { selectPersonalFeelsC, selectSnapshot } from './weather-slice';
+import { selectIsStale, selectPersonalFeelsC, selectSnapshot } from './weather-slice';
 
 export function selectPlaceText(state: RootState): string | null {
   const snapshot = selectSnapshot(state);
@@ -30,54 +32,76 @@ const selectTodayText = createAppSelector([(state) => startOfMinute(selectNow(st
 export const selectPlaceOrDate = (state: RootState) =>
   selectPlaceText(state) ?? selectTodayText(state);
 
-const weatherTile =
-  (
-    label: string,
-    select: (state: RootState) => number | null | undefined,
-    write: (value: number, units: Units) => Pick<TileText, 'value' | 'unit'>,
-  ) =>
+/** How old the snapshot is, and its height if the user has left that far behind. */
+export function selectUpdatedText(state: RootState): string | null {
+  const snapshot = selectSnapshot(state);
+  if (!snapshot) return null;
+
+  const updated = `Updated ${formatAge(snapshot.fetchedAt, selectNow(state))}`;
+  const heightM = otherHeightM(snapshot, selectAltitude(state)?.altitudeM ?? null);
+  if (heightM === null) return updated;
+  return `${updated}, for a height of ${formatLength(heightM, selectUnits(state))}`;
+}
+
+interface Measure {
+  label: string;
+  select: (state: RootState) => number | null | undefined;
+  write: (value: number, units: Units) => Pick<TileText, 'value' | 'unit'>;
+}
+
+const tileOf =
+  ({ label, select, write }: Measure) =>
   (state: RootState): TileText => {
-    const snapshot = selectSnapshot(state);
-    if (!snapshot) return { label, value: DASH, caption: 'No data yet' };
+    if (!selectSnapshot(state)) return { label, value: DASH, caption: 'No data yet' };
 
     const value = select(state) ?? null;
     if (value === null) return { label, value: DASH, caption: 'Not in the forecast' };
 
-    const now = selectNow(state);
-    return {
-      label,
-      ...write(value, selectUnits(state)),
-      caption: `Updated ${formatAge(snapshot.fetchedAt, now)}`,
-      isStale: isStale(snapshot, now),
-    };
+    return { label, ...write(value, selectUnits(state)), isStale: selectIsStale(state) };
   };
 
-export const selectFeelsLikeTile = weatherTile(
-  'Feels like',
-  (state) => selectSnapshot(state)?.feelsC,
-  temperatureQuantity,
-);
+/** The Weather screen's tiles. It gives their age once, above them. */
+export const WEATHER_TILES = {
+  temperature: tileOf({
+    label: 'Air temperature',
+    select: (state) => selectSnapshot(state)?.tempC,
+    write: temperatureQuantity,
+  }),
+  feelsLike: tileOf({
+    label: 'Feels like',
+    select: (state) => selectSnapshot(state)?.feelsC,
+    write: temperatureQuantity,
+  }),
+  personalFeelsLike: tileOf({
+    label: 'Feels like, for you',
+    select: selectPersonalFeelsC,
+    write: temperatureQuantity,
+  }),
+  wind: tileOf({
+    label: 'Wind',
+    select: (state) => selectSnapshot(state)?.windMs,
+    write: speedQuantity,
+  }),
+  humidity: tileOf({
+    label: 'Humidity',
+    select: (state) => selectSnapshot(state)?.humidity,
+    write: (humidity) => ({ value: `${formatNumber(humidity)}%` }),
+  }),
+  uv: tileOf({
+    label: 'UV index',
+    select: (state) => selectSnapshot(state)?.uvi,
+    write: (uvi) => ({ value: formatNumber(uvi), unit: uvCategory(uvi) }),
+  }),
+};
 
-export const selectPersonalFeelsTile = weatherTile(
-  'Feels like, for you',
-  selectPersonalFeelsC,
-  temperatureQuantity,
-);
+/** In a dashboard slot a tile stands alone, so it gives its own age. */
+const withAge =
+  (selectTile: (state: RootState) => TileText) =>
+  (state: RootState): TileText => {
+    const tile = selectTile(state);
+    return { ...tile, caption: tile.caption ?? selectUpdatedText(state) ?? undefined };
+  };
 
-export const selectWindTile = weatherTile(
-  'Wind',
-  (state) => selectSnapshot(state)?.windMs,
-  speedQuantity,
-);
+export const selectFeelsLikeTile = withAge(WEATHER_TILES.feelsLike);
 
-export const selectHumidityTile = weatherTile(
-  'Humidity',
-  (state) => selectSnapshot(state)?.humidity,
-  (humidity) => ({ value: `${formatNumber(humidity)}%` }),
-);
-
-export const selectUvTile = weatherTile(
-  'UV index',
-  (state) => selectSnapshot(state)?.uvi,
-  (uvi) => ({ value: formatNumber(uvi), unit: uvCategory(uvi) }),
-);
+export const selectUvTile = withAge(WEATHER_TILES.uv);

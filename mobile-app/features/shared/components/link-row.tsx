@@ -1,7 +1,5 @@
-import { useAppDispatch } from '../hooks/use-store';
-import { openWebPage } from '../services/system-service';
+import { useOpenLink } from '../hooks/use-open-link';
 import { ListRow } from './list-row';
-import { showToast } from './toast';
 
 interface LinkRowProps {
   title: string;
@@ -11,10 +9,6 @@ interface LinkRowProps {
 }
 
 export function LinkRow({ url, ...props }: LinkRowProps) {
-  const dispatch = useAppDispatch();
-
-  async function open() {
-    if (!(await dispatch(openWebPage(url)))) showToast('The browser could not be opened.');
-  }
-  return <ListRow {...props} onPress={() => void open()} />;
+  const openLink = useOpenLink();
+  return <ListRow {...props} arrowIcon="open-in-new" onPress={() => void openLink(url)} />;
 }

@@ -10,12 +10,22 @@ interface ListRowProps {
   title: string;
   description?: string;
   icon?: string;
+  /** What ends a row that cannot be pressed. */
   end?: ReactNode;
+  /** What ends a row that can. */
+  arrowIcon?: string;
   onPress?: () => void;
 }
 
 /** Screen readers call Paper's list item disabled unless it can be pressed. This one is just text. */
-export function ListRow({ title, description, icon, end, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  description,
+  icon,
+  end,
+  arrowIcon = 'chevron-right',
+  onPress,
+}: ListRowProps) {
   const { mutedText } = usePalette();
   const row = (
     <View style={styles.row}>
@@ -24,7 +34,7 @@ export function ListRow({ title, description, icon, end, onPress }: ListRowProps
         <Body>{title}</Body>
         {description !== undefined && <Caption>{description}</Caption>}
       </View>
-      {onPress ? <Icon source="chevron-right" size={24} color={mutedText} /> : end}
+      {onPress ? <Icon source={arrowIcon} size={24} color={mutedText} /> : end}
     </View>
   );
   if (!onPress) return row;

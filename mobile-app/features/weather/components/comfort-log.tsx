@@ -1,7 +1,6 @@
 import { FlatList } from 'react-native';
-import type { RootState } from '@/app/store-types';
 import { selectUnits } from '@/features/settings';
-import { formatDateTime, formatTemperature, selectNow } from '@/features/shared';
+import { formatDateTime, formatTemperature } from '@/features/shared';
 import { Button } from '@/features/shared/components/button';
 import { DeleteAction } from '@/features/shared/components/delete-action';
 import { ListRow } from '@/features/shared/components/list-row';
@@ -11,65 +10,70 @@ import { Body, Caption } from '@/features/shared/components/text';
 import { toastIfUnsaved } from '@/features/shared/components/toast';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import { logComfort, removeComfortEntry } from '../services/comfort-service';
-import { describeComfortTrend, RATINGS } from '../utils/comfort';
-import { isStale } from '../utils/snapshot';
-import { selectComfortEntries, selectSnapshot } from '../weather-slice';
+import { type ComfortEntry, describeComfortTrend, RATING_NAMES, RATINGS } from '../utils/comfort';
+import { selectComfortEntries, selectFreshSnapshot } from '../weather-slice';
 
-function selectFreshFeelsC(state: RootState) {
-  const snapshot = selectSnapshot(state);
-  return snapshot && !isStale(snapshot, selectNow(state)) ? snapshot.feelsC : null;
+function RatingButtons() {
+  const dispatch = useAppDispatch();
+  const units = useAppSelector(selectUnits);
+  const feelsC = useAppSelector(selectFreshSnapshot)?.feelsC ?? null;
+
+  if (feelsC === null) {
+    return (
+      <Caption>
+        An entry needs weather from the last 3 h. Come back when you have a connection.
+      </Caption>
+    );
+  }
+  return (
+    <>
+      <Caption>
+        The forecast feels like {formatTemperature(feelsC, units)}. Your answers tune your personal
+        feels-like.
+      </Caption>
+      <Row cellWidth={100}>
+        {RATINGS.map((rating) => (
+          <Button
+            key={rating}
+            kind="tonal"
+            label={RATING_NAMES[rating]}
+            onPress={() => void dispatch(logComfort(feelsC, rating)).then(toastIfUnsaved)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+interface EntryRowProps {
+  entry: ComfortEntry;
+}
+
+function EntryRow({ entry }: EntryRowProps) {
+  const dispatch = useAppDispatch();
+  const units = useAppSelector(selectUnits);
+  const remove = () => dispatch(removeComfortEntry(entry.id));
+  return (
+    <ListRow
+      title={`${RATING_NAMES[entry.rating]} at ${formatTemperature(entry.feelsC, units)}`}
+      description={formatDateTime(entry.ts, units)}
+      end={<DeleteAction what="this entry" onDelete={remove} />}
+    />
+  );
 }
 
 export function ComfortLog() {
-  const dispatch = useAppDispatch();
-  const units = useAppSelector(selectUnits);
-  const feelsC = useAppSelector(selectFreshFeelsC);
   const entries = useAppSelector(selectComfortEntries);
-
-  const question = (
-    <Panel title="How do you feel now?">
-      {feelsC === null ? (
-        <Caption>
-          An entry needs weather from the last 3 h. Come back when you have a connection.
-        </Caption>
-      ) : (
-        <>
-          <Caption>
-            The forecast feels like {formatTemperature(feelsC, units)}. Your answers tune your
-            personal feels-like.
-          </Caption>
-          <Row cellWidth={100}>
-            {RATINGS.map(({ value, label }) => (
-              <Button
-                key={value}
-                kind="tonal"
-                label={label}
-                onPress={() => void dispatch(logComfort(feelsC, value)).then(toastIfUnsaved)}
-              />
-            ))}
-          </Row>
-        </>
-      )}
-      <Body>{describeComfortTrend(entries)}</Body>
-    </Panel>
-  );
-
   return (
     <FlatList
       data={entries}
-      ListHeaderComponent={question}
-      renderItem={({ item }) => (
-        <ListRow
-          title={`${RATINGS.find(({ value }) => value === item.rating)?.label ?? ''} at ${formatTemperature(item.feelsC, units)}`}
-          description={formatDateTime(item.ts, units)}
-          end={
-            <DeleteAction
-              what="this entry"
-              onDelete={() => dispatch(removeComfortEntry(item.id))}
-            />
-          }
-        />
-      )}
+      ListHeaderComponent={
+        <Panel title="How do you feel now?">
+          <RatingButtons />
+          <Body>{describeComfortTrend(entries)}</Body>
+        </Panel>
+      }
+      renderItem={({ item }) => <EntryRow entry={item} />}
     />
   );
 }

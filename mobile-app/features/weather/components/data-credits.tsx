@@ -1,12 +1,13 @@
-import { LinkRow } from '@/features/shared/components/link-row';
-import { ListGroup } from '@/features/shared/components/list-group';
+import { LinkLine } from '@/features/shared/components/link-line';
 
-export function DataCredits() {
-  return (
-    <ListGroup title="Sources">
-      <LinkRow title="Weather data by Open-Meteo.com" url="https://open-meteo.com/" />
-      <LinkRow title="Place names by GeoNames" url="https://www.geonames.org/" />
-      <LinkRow title="Both under CC BY 4.0" url="https://creativecommons.org/licenses/by/4.0/" />
-    </ListGroup>
-  );
-}
+export const DATA_CREDITS = [
+  { title: 'Open-Meteo.com', description: 'Weather forecasts', url: 'https://open-meteo.com/' },
+  { title: 'GeoNames', description: 'Place names', url: 'https://www.geonames.org/' },
+  {
+    title: 'CC BY 4.0',
+    description: 'The licence of both',
+    url: 'https://creativecommons.org/licenses/by/4.0/',
+  },
+];
+
+export const DataCredits = () => <LinkLine lead="Data:" links={DATA_CREDITS} />;

@@ -1,5 +1,4 @@
 import { selectActiveProfile } from '@/features/settings';
-import { selectNow } from '@/features/shared';
 import { Button } from '@/features/shared/components/button';
 import { Footnote } from '@/features/shared/components/footnote';
 import { Panel } from '@/features/shared/components/panel';
@@ -7,14 +6,13 @@ import { Bullets } from '@/features/shared/components/text';
 import { useAppNavigation } from '@/features/shared/hooks/use-app-navigation';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
 import { clothingTips } from '../utils/clothing';
-import { isStale } from '../utils/snapshot';
 import { uvTips } from '../utils/uv';
-import { selectPersonalFeelsC, selectSnapshot } from '../weather-slice';
+import { selectIsStale, selectPersonalFeelsC, selectSnapshot } from '../weather-slice';
 
 export function WeatherTips() {
   const navigation = useAppNavigation();
   const snapshot = useAppSelector(selectSnapshot);
-  const isOld = useAppSelector((state) => snapshot !== null && isStale(snapshot, selectNow(state)));
+  const isStale = useAppSelector(selectIsStale);
   const personalFeelsC = useAppSelector(selectPersonalFeelsC);
   const profile = useAppSelector(selectActiveProfile);
   if (!snapshot) return null;
@@ -22,7 +20,7 @@ export function WeatherTips() {
   const clothes = clothingTips(personalFeelsC ?? snapshot.feelsC, snapshot);
   return (
     <>
-      {isOld && <Footnote>These tips rest on old weather. Trust what you see and feel.</Footnote>}
+      {isStale && <Footnote>These tips rest on old weather. Trust what you see and feel.</Footnote>}
       {clothes.length > 0 && (
         <Panel title="What to wear">
           <Bullets items={clothes} />
@@ -41,6 +39,7 @@ export function WeatherTips() {
           )}
         </Panel>
       )}
+      <Footnote>This is a forecast, not a measurement.</Footnote>
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
   deleteComfortEntry,
   insertComfortEntry,
 } from '../repositories/comfort-repository';
+import type { ComfortEntry } from '../utils/comfort';
 import { comfortEntriesLoaded } from '../weather-slice';
 
 export const restoreComfortLog = (): AppThunk<Promise<void>> => async (dispatch) => {
@@ -13,7 +14,7 @@ export const restoreComfortLog = (): AppThunk<Promise<void>> => async (dispatch)
 };
 
 export const logComfort =
-  (feelsC: number, rating: number): AppThunk<Promise<boolean>> =>
+  (feelsC: number, rating: ComfortEntry['rating']): AppThunk<Promise<boolean>> =>
   (dispatch, getState) => {
     const entry = { id: nanoid(), ts: selectNow(getState()), feelsC, rating };
     return dispatch(saveThen(insertComfortEntry(entry), restoreComfortLog()));

@@ -18,12 +18,15 @@ const BANDS = [
 
 const COLDEST_TIP = 'Expedition down, goggles and double mittens. Leave no skin bare.';
 
+const tipForWarmth = (feelsC: number) =>
+  BANDS.find(({ fromC }) => feelsC >= fromC)?.tip ?? COLDEST_TIP;
+
 export function clothingTips(
   feelsC: number | null,
   { windMs, precipMm }: Pick<WeatherSnapshot, 'windMs' | 'precipMm'>,
 ): string[] {
   const tips = [];
-  if (feelsC !== null) tips.push(BANDS.find(({ fromC }) => feelsC >= fromC)?.tip ?? COLDEST_TIP);
+  if (feelsC !== null) tips.push(tipForWarmth(feelsC));
   if (windMs !== null && windMs >= WINDY_MPS) tips.push('It is windy: add a windproof shell.');
   if (precipMm !== null && precipMm >= WET_MM_PER_HOUR) {
     tips.push('Rain or snow is falling: wear waterproofs.');

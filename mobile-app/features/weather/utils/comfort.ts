@@ -1,23 +1,24 @@
 import { z } from 'zod';
 import type { Profile } from '@/features/settings';
 
+export const RATINGS = [-2, -1, 0, 1, 2] as const;
+
 export const comfortEntrySchema = z.object({
   id: z.string(),
   ts: z.number(),
   feelsC: z.number(),
-  /** From −2, cold, to 2, hot. */
-  rating: z.int().min(-2).max(2),
+  rating: z.literal(RATINGS),
 });
 
 export type ComfortEntry = z.infer<typeof comfortEntrySchema>;
 
-export const RATINGS = [
-  { value: -2, label: 'Cold' },
-  { value: -1, label: 'Cool' },
-  { value: 0, label: 'Just right' },
-  { value: 1, label: 'Warm' },
-  { value: 2, label: 'Hot' },
-];
+export const RATING_NAMES: Record<ComfortEntry['rating'], string> = {
+  [-2]: 'Cold',
+  [-1]: 'Cool',
+  0: 'Just right',
+  1: 'Warm',
+  2: 'Hot',
+};
 
 const DEGREES_PER_STEP_C = 1.5;
 const WARM_FROM_C = 15;
@@ -29,13 +30,18 @@ const TREND_STEPS = 0.5;
 const meanRating = (entries: ComfortEntry[]) =>
   entries.reduce((sum, { rating }) => sum + rating, 0) / entries.length;
 
+const isWarm = (feelsC: number) => feelsC >= WARM_FROM_C;
+
+/** How someone takes the heat says nothing of how they take the cold, so each has its own offset. */
 export function personalFeelsC(
   feelsC: number,
   profile: Pick<Profile, 'coldTolerance' | 'heatTolerance'>,
   entries: ComfortEntry[],
 ): number {
-  const byTolerance = feelsC < WARM_FROM_C ? profile.coldTolerance : -profile.heatTolerance;
-  return feelsC + DEGREES_PER_STEP_C * (entries.length > 0 ? meanRating(entries) : byTolerance);
+  const likeNow = entries.filter((entry) => isWarm(entry.feelsC) === isWarm(feelsC));
+  const stepsByTolerance = isWarm(feelsC) ? -profile.heatTolerance : profile.coldTolerance;
+  const steps = likeNow.length > 0 ? meanRating(likeNow) : stepsByTolerance;
+  return feelsC + DEGREES_PER_STEP_C * steps;
 }
 
 /** Takes the entries newest first. */

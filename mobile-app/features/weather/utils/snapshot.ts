@@ -16,6 +16,8 @@ export const snapshotSchema = z.object({
   fetchedAt: z.number(),
   lat: z.number(),
   lon: z.number(),
+  /** The height that was asked for. Null if the app did not know its altitude. */
+  altitudeM: measure.default(null),
   tempC: measure,
   feelsC: measure,
   humidity: measure,
@@ -27,17 +29,34 @@ export const snapshotSchema = z.object({
 
 export type WeatherSnapshot = z.infer<typeof snapshotSchema>;
 
+export interface Whereabouts extends Coordinates {
+  altitudeM: number | null;
+}
+
 const STALE_AFTER_MS = 3 * HOUR_MS;
 const REFRESH_AFTER_MS = 30 * MINUTE_MS;
 const ELSEWHERE_M = 2000;
 
+// Air is about 1 °C colder for each 150 m of height.
+const REFRESH_AFTER_HEIGHT_M = 150;
+const OTHER_HEIGHT_M = 300;
+
 export const isStale = ({ fetchedAt }: WeatherSnapshot, now: number) =>
   !isRecent(fetchedAt, now, STALE_AFTER_MS);
 
-export const needsRefresh = (snapshot: WeatherSnapshot | null, here: Coordinates, now: number) =>
+/** An unknown height counts as no difference. */
+const heightBetweenM = (snapshot: WeatherSnapshot, altitudeM: number | null) =>
+  snapshot.altitudeM === null || altitudeM === null ? 0 : Math.abs(snapshot.altitudeM - altitudeM);
+
+export const needsRefresh = (snapshot: WeatherSnapshot | null, here: Whereabouts, now: number) =>
   !snapshot ||
   !isRecent(snapshot.fetchedAt, now, REFRESH_AFTER_MS) ||
-  distanceBetweenM(snapshot, here) > ELSEWHERE_M;
+  distanceBetweenM(snapshot, here) > ELSEWHERE_M ||
+  heightBetweenM(snapshot, here.altitudeM) > REFRESH_AFTER_HEIGHT_M;
+
+/** The snapshot's height if it is too far from this altitude to pass for it, or else null. */
+export const otherHeightM = (snapshot: WeatherSnapshot, altitudeM: number | null) =>
+  heightBetweenM(snapshot, altitudeM) > OTHER_HEIGHT_M ? snapshot.altitudeM : null;
 
 /** Where the user is, as "Grindelwald" or "5 km from Grindelwald". Null with no place nearby. */
 export function describePlace(

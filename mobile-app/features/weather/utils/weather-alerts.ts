@@ -9,17 +9,25 @@ const HUMIDITY_SHIFT_POINTS = 25;
 const HUMIDITY_WINDOW_MS = 3 * HOUR_MS;
 const SAME_AREA_M = 10_000;
 
+// Each alert goes by the figure that the screen shows, so a UV index of 7.6 counts as 8.
+
 export function findStrongWind({ windMs }: WeatherSnapshot, units: Units): Finding | null {
-  if (windMs === null || windMs < STRONG_WIND_MPS) return null;
-  return {
-    value: windMs,
-    message: `Wind is ${formatSpeed(windMs, units)}. Take care on ridges and open ground.`,
-  };
+  if (windMs === null) return null;
+
+  const shown = formatSpeed(windMs, units);
+  const isStrong = windMs >= STRONG_WIND_MPS || shown === formatSpeed(STRONG_WIND_MPS, units);
+  if (!isStrong) return null;
+  return { value: windMs, message: `Wind is ${shown}. Take care on ridges and open ground.` };
 }
 
 export function findStrongUv({ uvi }: WeatherSnapshot): Finding | null {
-  if (uvi === null || uvi < STRONG_UV_INDEX) return null;
+  if (uvi === null || Math.round(uvi) < STRONG_UV_INDEX) return null;
   return { value: uvi, message: `The UV index is ${formatNumber(uvi)}. Cover your skin and eyes.` };
+}
+
+function humidityRise(from: WeatherSnapshot, to: WeatherSnapshot): number {
+  if (from.humidity === null || to.humidity === null) return 0;
+  return Math.round(to.humidity) - Math.round(from.humidity);
 }
 
 export const inHumidityWindow = (earlier: WeatherSnapshot[], { fetchedAt }: WeatherSnapshot) =>
@@ -33,9 +41,7 @@ export function findHumidityShift(
 ): Finding | null {
   const shift = inHumidityWindow(earlier, latest)
     .filter((other) => distanceBetweenM(other, latest) <= SAME_AREA_M)
-    .map(({ humidity }) =>
-      humidity === null || latest.humidity === null ? 0 : latest.humidity - humidity,
-    )
+    .map((other) => humidityRise(other, latest))
     .find((points) => Math.abs(points) >= HUMIDITY_SHIFT_POINTS);
   if (shift === undefined) return null;
 
