@@ -1,11 +1,13 @@
+import { selectIsPro } from '@/features/pro';
 import { Paywall } from '@/features/pro/components/paywall';
-import { ProEndingNotice } from '@/features/pro/components/pro-ending-notice';
 import { ProOnly } from '@/features/pro/components/pro-only';
+import { Subscription } from '@/features/pro/components/subscription';
 import { SkinTypeChoices } from '@/features/settings/components/skin-type-choices';
 import { ThemeChoices } from '@/features/settings/components/theme-choices';
 import { ToleranceChoices } from '@/features/settings/components/tolerance-choices';
 import { FaultNotices } from '@/features/shared/components/fault-notices';
 import { Screen } from '@/features/shared/components/screen';
+import { useAppSelector } from '@/features/shared/hooks/use-store';
 import { AltitudeProfileForm } from '@/features/sickness-risk/components/altitude-profile-form';
 import { ContactForm } from '@/features/sos/components/contact-form';
 import { ContactList } from '@/features/sos/components/contact-list';
@@ -25,10 +27,11 @@ export const SosNoteScreen = () => (
   </Screen>
 );
 
+/** Other people's numbers can be seen and deleted after Pro has ended. */
 export const ContactsScreen = () => (
   <Screen title="Emergency contacts">
+    <ContactList />
     <ProOnly>
-      <ContactList />
       <ContactForm />
     </ProOnly>
   </Screen>
@@ -60,9 +63,13 @@ export const ComfortLogScreen = () => (
   </Screen>
 );
 
-export const PaywallScreen = () => (
-  <Screen title="Hypso Pro">
-    <ProEndingNotice />
-    <Paywall />
-  </Screen>
-);
+export function PaywallScreen() {
+  const isPro = useAppSelector(selectIsPro);
+  const title = isPro ? 'Subscription' : 'Hypso Pro';
+  // The key takes the screen back to its top after a purchase.
+  return (
+    <Screen key={title} title={title}>
+      {isPro ? <Subscription /> : <Paywall />}
+    </Screen>
+  );
+}

@@ -13,63 +13,97 @@ import { Screen } from '@/features/shared/components/screen';
 import { SwitchRow } from '@/features/shared/components/switch-row';
 import { useAppNavigation } from '@/features/shared/hooks/use-app-navigation';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
+import { selectContacts } from '@/features/sos/contacts-slice';
 
-export function SettingsScreen() {
-  const dispatch = useAppDispatch();
+const PRO_HINT = 'Comes with Pro';
+
+interface PageRowProps {
+  icon: string;
+  title: string;
+  route: PlainRoute;
+  description?: string;
+}
+
+function PageRow({ route, ...props }: PageRowProps) {
   const navigation = useAppNavigation();
+  return <ListRow {...props} onPress={() => navigation.navigate(route)} />;
+}
+
+/** Leads a user without Pro to the paywall instead. */
+function ProPageRow(props: PageRowProps) {
+  const isPro = useAppSelector(selectIsPro);
+  return isPro ? (
+    <PageRow {...props} />
+  ) : (
+    <PageRow {...props} description={PRO_HINT} route="Paywall" />
+  );
+}
+
+/** Saved contacts stay within reach after Pro has ended, so that they can be deleted. */
+function ContactsRow() {
+  const isPro = useAppSelector(selectIsPro);
+  const hasContacts = useAppSelector(selectContacts).length > 0;
+  return (
+    <PageRow
+      icon="account-multiple-outline"
+      title="Emergency contacts"
+      description={isPro ? undefined : PRO_HINT}
+      route={isPro || hasContacts ? 'Contacts' : 'Paywall'}
+    />
+  );
+}
+
+function PinSosRow() {
+  const dispatch = useAppDispatch();
   const withPro = useProGate();
   const isPro = useAppSelector(selectIsPro);
   const isSosPinned = useAppSelector(selectIsSosPinned);
+  return (
+    <SwitchRow
+      icon="pin-outline"
+      title="Pin SOS on the dashboard"
+      description={isPro ? undefined : PRO_HINT}
+      isOn={isSosPinned}
+      onChange={(pinSos) => withPro(() => dispatch(settingsChanged({ pinSos })))}
+    />
+  );
+}
+
+export function SettingsScreen() {
+  const isPro = useAppSelector(selectIsPro);
   const themeId = useAppSelector(selectThemeId);
   const { communityUrl } = useAppSelector(selectBuild);
-
-  const proHint = isPro ? undefined : 'Comes with Pro';
-  const opens = (route: PlainRoute) => () => navigation.navigate(route);
-  const proRow = (route: PlainRoute) => ({
-    description: proHint,
-    onPress: () => withPro(opens(route)),
-  });
 
   return (
     <Screen isTab title="Settings">
       <FaultNotices />
       <ListGroup title="General">
-        <ListRow
+        <PageRow
           icon="palette-outline"
           title="Theme"
           description={THEME_NAMES[themeId]}
-          onPress={opens('Theme')}
+          route="Theme"
         />
-        <ListRow icon="tune-vertical" title="Altitude calibration" onPress={opens('Calibration')} />
-        <ListRow icon="bell-outline" title="Alerts" onPress={opens('Alerts')} />
+        <PageRow icon="tune-vertical" title="Altitude calibration" route="Calibration" />
+        <PageRow icon="bell-outline" title="Alerts" route="Alerts" />
       </ListGroup>
       <UnitChoices />
       <ListGroup title="SOS">
-        <ListRow icon="note-text-outline" title="SOS note" onPress={opens('SosNote')} />
-        <ListRow
-          icon="account-multiple-outline"
-          title="Emergency contacts"
-          {...proRow('Contacts')}
-        />
-        <SwitchRow
-          icon="pin-outline"
-          title="Pin SOS on the dashboard"
-          description={proHint}
-          isOn={isSosPinned}
-          onChange={(pinSos) => withPro(() => dispatch(settingsChanged({ pinSos })))}
-        />
+        <PageRow icon="note-text-outline" title="SOS note" route="SosNote" />
+        <ContactsRow />
+        <PinSosRow />
       </ListGroup>
       <ListGroup title="You">
-        <ListRow icon="account-outline" title="Personal profile" {...proRow('Profile')} />
-        <ListRow icon="white-balance-sunny" title="Skin type" {...proRow('SkinType')} />
-        <ListRow icon="thermometer" title="Comfort log" {...proRow('ComfortLog')} />
+        <ProPageRow icon="account-outline" title="Personal profile" route="Profile" />
+        <ProPageRow icon="white-balance-sunny" title="Skin type" route="SkinType" />
+        <ProPageRow icon="thermometer" title="Comfort log" route="ComfortLog" />
       </ListGroup>
       <ListGroup title="Hypso">
-        <ListRow
+        <PageRow
           icon="star-outline"
           title="Subscription and restore"
           description={isPro ? 'Pro is active' : 'Free'}
-          onPress={opens('Paywall')}
+          route="Paywall"
         />
         {communityUrl !== null && (
           <LinkRow
@@ -79,7 +113,7 @@ export function SettingsScreen() {
             url={communityUrl}
           />
         )}
-        <ListRow icon="information-outline" title="About" onPress={opens('About')} />
+        <PageRow icon="information-outline" title="About" route="About" />
       </ListGroup>
     </Screen>
   );

@@ -21,21 +21,21 @@ export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState,
   reducers: {
-    storeAnswered: (_state, { payload }: PayloadAction<Entitlement>) => payload,
+    billingAnswered: (_state, { payload }: PayloadAction<Entitlement>) => payload,
   },
   extraReducers: (builder) => builder.addCase(restoredAction('entitlement'), mergeRestored),
 });
 
 export const savedEntitlement = { name: entitlementSlice.name, schema };
 
-export const { storeAnswered } = entitlementSlice.actions;
+export const { billingAnswered } = entitlementSlice.actions;
 
 /** The one place that decides what is Pro. */
 export const selectIsPro = (state: RootState) =>
   state.entitlement.pro &&
   isRecent(state.entitlement.lastVerified, selectNow(state), OFFLINE_GRACE_MS);
 
-/** When Pro ends unless the store is reached first. Null until that is near. */
+/** When Pro ends unless billing is reached first. Null until that is near. */
 export function selectProEndsTs(state: RootState): number | null {
   const { lastVerified } = state.entitlement;
   const isNear = selectIsPro(state) && selectNow(state) - lastVerified >= WARNING_AFTER_MS;

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { billing as releaseBilling } from '@/features/shared/adapters/billing';
-import { go, openApp, press } from '../rendered-app';
-
-const PAYWALL = ['Settings', 'Subscription and restore'];
+import { Keyboard } from 'react-native';
+import { go, openApp, press, settle, type } from '../rendered-app';
 
 test.each([
   [['Settings', 'Emergency contacts']],
@@ -20,42 +18,6 @@ test.each([
   expect(screen.getByText('What Pro adds')).toBeVisible();
 });
 
-test('Restore brings back a purchase', async () => {
-  const app = await openApp({ isOnline: true });
-  await app.adapters.billing.purchase('pro.yearly');
-
-  await go(...PAYWALL, 'Restore');
-
-  expect(screen.getByText('Pro is active')).toBeVisible();
-});
-
-test('Restore says when there is nothing to restore', async () => {
-  await openApp({ isOnline: true });
-
-  await go(...PAYWALL, 'Restore');
-
-  expect(screen.getByText('No subscription found')).toBeVisible();
-});
-
-test('a failed purchase shows an error', async () => {
-  const app = await openApp({ isOnline: true });
-  await go(...PAYWALL);
-  app.phone.isOnline = false;
-
-  await press('Subscribe');
-
-  expect(screen.getByText('Check your connection and try again.')).toBeVisible();
-});
-
-test('with the release’s billing, the paywall says that the store is unavailable', async () => {
-  const app = await openApp();
-  Object.assign(app.adapters.billing, releaseBilling);
-
-  await go(...PAYWALL);
-
-  expect(screen.getByText('The store is unavailable')).toBeVisible();
-});
-
 test('SOS can be unpinned from the dashboard', async () => {
   await openApp({ isPro: true });
 
@@ -71,4 +33,52 @@ test('the community row opens the invite', async () => {
   await go('Settings', 'Join the community');
 
   expect(open).toHaveBeenCalledWith('https://example.com/join');
+});
+
+test('a contact can be deleted after Pro has ended', async () => {
+  const app = await openApp({ isPro: true });
+  await go('Settings', 'Emergency contacts');
+  await type('Name', 'Hut');
+  await type('Phone number', '+41 79 123 45 67');
+  await go('Save contact', 'Back');
+  await settle(() => app.lapsePro());
+
+  await go('Emergency contacts', 'Delete Hut', 'Delete');
+
+  expect(await app.rows('contacts')).toEqual([]);
+});
+
+test('the question about unsaved text closes the keyboard that would cover it', async () => {
+  await openApp({ isPro: true });
+  await go('Settings', 'Emergency contacts');
+  await type('Name', 'Hut');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+
+  await press('Back');
+
+  expect(screen.getByText('Leave without saving?')).toBeVisible();
+  expect(dismiss).toHaveBeenCalled();
+});
+
+describe('About', () => {
+  test('gives the build’s version', async () => {
+    await openApp();
+
+    await go('Settings', 'About');
+
+    expect(screen.getByText('Version 0.0.0-dev')).toBeVisible();
+  });
+
+  test.each([
+    ['Privacy policy', 'https://example.com/privacy'],
+    ['Terms of use', 'https://example.com/terms'],
+    ['GeoNames', 'https://www.geonames.org/'],
+  ])('links to %s', async (title, url) => {
+    const app = await openApp();
+    const open = jest.spyOn(app.adapters.system, 'openWebPage');
+
+    await go('Settings', 'About', title);
+
+    expect(open).toHaveBeenLastCalledWith(url);
+  });
 });

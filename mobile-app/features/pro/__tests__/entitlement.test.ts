@@ -5,15 +5,16 @@ import {
   settingsChanged,
   slotChosen,
 } from '@/features/settings';
+import { DAY_MS } from '@/features/shared';
 import { runApp, START_TS } from '@/test/running-app';
 import { selectIsPro, selectProEndsTs } from '../entitlement-slice';
 import { purchasePlan } from '../services/billing-service';
 
 test.each([
-  [7 * 24 - 1, true],
-  [7 * 24, false],
-  [-24, false],
-])('%d h after the store was last reached, Pro is %p', async (hoursLater, isPro) => {
+  { outcome: 'lasts through the seventh day', hoursLater: 7 * 24 - 1, isPro: true },
+  { outcome: 'ends after a week', hoursLater: 7 * 24, isPro: false },
+  { outcome: 'ends when the clock is set back', hoursLater: -24, isPro: false },
+])('offline, cached Pro $outcome', async ({ hoursLater, isPro }) => {
   const app = await runApp({ isPro: true });
 
   await app.relaunch({ hoursLater });
@@ -21,7 +22,7 @@ test.each([
   expect(app.select(selectIsPro)).toBe(isPro);
 });
 
-test('cached Pro outlasts its expiry date while the store cannot be reached', async () => {
+test('cached Pro outlasts its expiry date while billing cannot be reached', async () => {
   const app = await runApp({ isPro: true, isOnline: true });
   await app.relaunch({ hoursLater: 29 * 24 });
 
@@ -31,7 +32,7 @@ test('cached Pro outlasts its expiry date while the store cannot be reached', as
   expect(app.select(selectIsPro)).toBe(true);
 });
 
-test('the store’s answer ends Pro as soon as the connection returns', async () => {
+test('billing’s answer ends Pro as soon as the connection returns', async () => {
   const app = await runApp({ isPro: true });
   await app.adapters.billing.lapse();
 
@@ -41,9 +42,9 @@ test('the store’s answer ends Pro as soon as the connection returns', async ()
 });
 
 test.each([
-  [5 * 24 - 1, null],
-  [5 * 24, START_TS + 7 * 86_400_000],
-])('after %d h offline, the announced end is %p', async (hoursLater, endsTs) => {
+  { outcome: 'is not announced at first', hoursLater: 5 * 24 - 1, endsTs: null },
+  { outcome: 'is announced two days ahead', hoursLater: 5 * 24, endsTs: START_TS + 7 * DAY_MS },
+])('offline, the end of Pro $outcome', async ({ hoursLater, endsTs }) => {
   const app = await runApp({ isPro: true });
 
   await app.relaunch({ hoursLater });

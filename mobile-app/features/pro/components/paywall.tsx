@@ -1,30 +1,24 @@
 import { useState } from 'react';
+import type { Plan } from '@/features/shared';
 import { Button } from '@/features/shared/components/button';
 import { ChoiceList } from '@/features/shared/components/choice-list';
 import { Footnote } from '@/features/shared/components/footnote';
+import { LinkLine } from '@/features/shared/components/link-line';
 import { Notice } from '@/features/shared/components/notice';
 import { Panel } from '@/features/shared/components/panel';
-import { Bullets } from '@/features/shared/components/text';
+import { useLegalLinks } from '@/features/shared/hooks/use-legal-links';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
-import { selectIsPro } from '../entitlement-slice';
-import { type PaywallProblem, usePaywall } from '../hooks/use-paywall';
+import { usePaywall } from '../hooks/use-paywall';
+import { selectLapseText } from '../pro-texts';
+import type { BillingProblem } from '../services/billing-service';
+import { Benefits } from './benefits';
 
-const FEATURES = [
-  'SOS by text to your contacts, pinned on the dashboard',
-  'Sickness risk that knows your history',
-  'Weather trend and alerts from the barometer',
-  'Personal feels-like, comfort log and UV tips',
-  'Pace guidance for your activity',
-  'Your choice of dashboard slots',
-  'Three more themes, one for night vision',
-];
-
-const PROBLEMS: Record<PaywallProblem, { title: string; message: string }> = {
-  noStore: {
+const PROBLEMS: Record<BillingProblem, { title: string; message: string }> = {
+  unavailable: {
     title: 'The store is unavailable',
     message: 'Pro cannot be bought in this version of Hypso.',
   },
-  storeFailed: {
+  failed: {
     title: 'The store did not answer, or refused',
     message: 'Check your connection and try again.',
   },
@@ -34,35 +28,30 @@ const PROBLEMS: Record<PaywallProblem, { title: string; message: string }> = {
   },
 };
 
+const asChoice = ({ id, price, period }: Plan) => ({ value: id, label: `${price} a ${period}` });
+
 export function Paywall() {
-  const isPro = useAppSelector(selectIsPro);
   const { plans, isBusy, problem, reloadPlans, subscribe, restore } = usePaywall();
+  const lapse = useAppSelector(selectLapseText);
+  const legalLinks = useLegalLinks();
   const [chosenId, setChosenId] = useState<string>();
   const planId = chosenId ?? plans[0]?.id;
-  const canReload = problem === 'storeFailed' && plans.length === 0;
+  const canReload = plans.length === 0 && problem !== 'unavailable';
 
   return (
     <>
-      <Panel title={isPro ? 'Pro is active' : 'What Pro adds'}>
-        <Bullets items={FEATURES} />
-      </Panel>
+      {lapse !== null && <Footnote>{lapse}</Footnote>}
+      <Benefits title="What Pro adds" />
       {problem && (
         <Notice
           {...PROBLEMS[problem]}
           action={canReload ? { label: 'Try again', onPress: reloadPlans } : undefined}
         />
       )}
-      {!isPro && planId !== undefined && (
+      {planId !== undefined && (
         <>
           <Panel padding="none">
-            <ChoiceList
-              choices={plans.map(({ id, price, period }) => ({
-                value: id,
-                label: `${price} a ${period}`,
-              }))}
-              chosen={planId}
-              onChoose={setChosenId}
-            />
+            <ChoiceList choices={plans.map(asChoice)} chosen={planId} onChoose={setChosenId} />
           </Panel>
           <Button label="Subscribe" isDisabled={isBusy} onPress={() => subscribe(planId)} />
         </>
@@ -73,6 +62,7 @@ export function Paywall() {
         A plan renews automatically until you cancel it in your app store. Altitude, sickness risk
         and SOS stay free.
       </Footnote>
+      <LinkLine links={legalLinks} />
     </>
   );
 }

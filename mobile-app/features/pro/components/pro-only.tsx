@@ -8,10 +8,11 @@ interface ProOnlyProps {
   children: ReactNode;
 }
 
-/** Covers a Pro screen that is still open when Pro ends. */
+/** Takes the place of a Pro part of a screen once Pro has ended. */
 export function ProOnly({ children }: ProOnlyProps) {
   const navigation = useAppNavigation();
-  if (useAppSelector(selectIsPro)) return children;
+  const isPro = useAppSelector(selectIsPro);
+  if (isPro) return children;
 
   const action = { label: 'See Pro', onPress: () => navigation.navigate('Paywall') };
   return (

@@ -1,46 +1,53 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { AppThunk } from '@/app/store-types';
-import { logError, type Plan, BillingUnavailableError } from '@/features/shared';
+import type { Plan } from '@/features/shared';
 import { useAppDispatch } from '@/features/shared/hooks/use-store';
-import { loadPlans, purchasePlan, restorePurchase } from '../services/billing-service';
-
-export type PaywallProblem = 'noStore' | 'storeFailed' | 'notSubscribed';
+import {
+  type BillingProblem,
+  loadOffer,
+  type Offer,
+  purchasePlan,
+  restorePurchase,
+} from '../services/billing-service';
 
 export function usePaywall() {
   const dispatch = useAppDispatch();
   const [plans, setPlans] = useState<Plan[]>([]);
   const [isBusy, setIsBusy] = useState(true);
-  const [problem, setProblem] = useState<PaywallProblem | null>(null);
+  const [problem, setProblem] = useState<BillingProblem | null>(null);
 
-  const finish = useCallback(
-    (call: Promise<unknown>) =>
-      void call
-        .catch((error: unknown) => {
-          dispatch(logError('A call to the store failed', error));
-          setProblem(error instanceof BillingUnavailableError ? 'noStore' : 'storeFailed');
-        })
-        .finally(() => setIsBusy(false)),
-    [dispatch],
-  );
+  const showOffer = useCallback((offer: Offer) => {
+    setPlans(offer.plans);
+    setProblem(offer.problem);
+    setIsBusy(false);
+  }, []);
 
-  const fetchPlans = useCallback(() => dispatch(loadPlans()).then(setPlans), [dispatch]);
-  useEffect(() => finish(fetchPlans()), [finish, fetchPlans]);
+  useEffect(() => {
+    void dispatch(loadOffer()).then(showOffer);
+  }, [dispatch, showOffer]);
 
-  function begin(call: Promise<unknown>) {
-    setIsBusy(true);
+  function startWaiting() {
     setProblem(null);
-    finish(call);
+    setIsBusy(true);
   }
 
-  const ask = (thunk: AppThunk<Promise<boolean>>) =>
-    begin(dispatch(thunk).then((isPro) => setProblem(isPro ? null : 'notSubscribed')));
+  async function reloadPlans() {
+    startWaiting();
+    showOffer(await dispatch(loadOffer()));
+  }
+
+  async function tryToGetPro(request: AppThunk<Promise<BillingProblem | null>>) {
+    startWaiting();
+    setProblem(await dispatch(request));
+    setIsBusy(false);
+  }
 
   return {
     plans,
     isBusy,
     problem,
-    reloadPlans: () => begin(fetchPlans()),
-    subscribe: (planId: string) => ask(purchasePlan(planId)),
-    restore: () => ask(restorePurchase()),
+    reloadPlans: () => void reloadPlans(),
+    subscribe: (planId: string) => void tryToGetPro(purchasePlan(planId)),
+    restore: () => void tryToGetPro(restorePurchase()),
   };
 }

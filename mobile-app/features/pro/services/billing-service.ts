@@ -1,39 +1,55 @@
 import type { AppThunk } from '@/app/store-types';
 import {
   type Billing,
-  type Plan,
   type BillingAnswer,
   BillingUnavailableError,
+  type Log,
+  type Plan,
 } from '@/features/shared';
-import { storeAnswered } from '../entitlement-slice';
+import { billingAnswered } from '../entitlement-slice';
 
-/** The store's answer always wins. Resolves to whether it said Pro, and rejects without one. */
-const askStore =
-  (ask: (billing: Billing) => Promise<BillingAnswer>): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, { billing, clock }) => {
-    const answer = await ask(billing);
-    dispatch(storeAnswered({ ...answer, lastVerified: clock.now() }));
-    return answer.pro;
+export type BillingProblem = 'unavailable' | 'failed' | 'notSubscribed';
+
+/** The plans on sale, or the reason why there are none. */
+export interface Offer {
+  plans: Plan[];
+  problem: BillingProblem | null;
+}
+
+function reportProblem(error: unknown, log: Log): BillingProblem {
+  if (error instanceof BillingUnavailableError) return 'unavailable';
+  log.error('A call to billing failed', error);
+  return 'failed';
+}
+
+/**
+ * Billing's answer always wins, and without one the cached entitlement stands. Resolves to null if
+ * the answer was Pro.
+ */
+const askBilling =
+  (ask: (billing: Billing) => Promise<BillingAnswer>): AppThunk<Promise<BillingProblem | null>> =>
+  async (dispatch, _getState, { billing, clock, log }) => {
+    try {
+      const answer = await ask(billing);
+      dispatch(billingAnswered({ ...answer, lastVerified: clock.now() }));
+      return answer.pro ? null : 'notSubscribed';
+    } catch (error) {
+      return reportProblem(error, log);
+    }
   };
 
-export const purchasePlan = (planId: string) => askStore((billing) => billing.purchase(planId));
+export const purchasePlan = (planId: string) => askBilling((billing) => billing.purchase(planId));
 
-export const restorePurchase = () => askStore((billing) => billing.restore());
+export const restorePurchase = () => askBilling((billing) => billing.restore());
 
-export const loadPlans =
-  (): AppThunk<Promise<Plan[]>> =>
-  (_dispatch, _getState, { billing }) =>
-    billing.getPlans();
+export const verifyEntitlement = () => askBilling((billing) => billing.getEntitlement());
 
-/** Without an answer, the cached entitlement stands. */
-export const verifyEntitlement =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { log }) => {
+export const loadOffer =
+  (): AppThunk<Promise<Offer>> =>
+  async (_dispatch, _getState, { billing, log }) => {
     try {
-      await dispatch(askStore((billing) => billing.getEntitlement()));
+      return { plans: await billing.getPlans(), problem: null };
     } catch (error) {
-      if (!(error instanceof BillingUnavailableError)) {
-        log.error('Could not reach the store', error);
-      }
+      return { plans: [], problem: reportProblem(error, log) };
     }
   };
