@@ -37,6 +37,7 @@ export function Welcome({ onContinue }: WelcomeProps) {
   const { primary, surface } = usePalette();
   const insets = useSafeAreaInsets();
   const needsMotion = useAppSelector(selectBarometerAccess) === 'notAsked';
+  const permissions = needsMotion ? [LOCATION, NOTIFICATIONS, MOTION] : [LOCATION, NOTIFICATIONS];
   const [isAsking, setIsAsking] = useState(false);
 
   function ask() {
@@ -57,29 +58,30 @@ export function Welcome({ onContinue }: WelcomeProps) {
             An honest altimeter.{'\n'}No signal needed.
           </Text>
         </View>
-        <View
-          style={[
-            styles.sheet,
-            { backgroundColor: surface, paddingBottom: SPACE.l + insets.bottom },
-          ]}
-        >
-          {[LOCATION, NOTIFICATIONS, ...(needsMotion ? [MOTION] : [])].map(
-            ({ icon, title, why }) => (
-              <View key={title} accessible style={styles.reason}>
-                <Icon source={icon} size={24} color={primary} />
-                <View style={styles.words}>
-                  <Text variant="titleMedium">{title}</Text>
-                  <Caption>{why}</Caption>
-                </View>
+        <View style={[styles.sheet, { backgroundColor: surface }]}>
+          {permissions.map(({ icon, title, why }) => (
+            <View key={title} accessible style={styles.reason}>
+              <Icon source={icon} size={24} color={primary} />
+              <View style={styles.words}>
+                <Text variant="titleMedium">{title}</Text>
+                <Caption>{why}</Caption>
               </View>
-            ),
-          )}
+            </View>
+          ))}
           <Caption>
-            There is no account. Only a rough position leaves the phone, to get the weather.
+            There is no account. Only a rough position and the places you search for leave the
+            phone, to get forecasts.
           </Caption>
-          <Button label="Continue" isDisabled={isAsking} onPress={ask} />
         </View>
       </ScrollView>
+      <View
+        style={[
+          styles.footer,
+          { backgroundColor: surface, paddingBottom: SPACE.l + insets.bottom },
+        ]}
+      >
+        <Button label="Continue" isDisabled={isAsking} onPress={ask} />
+      </View>
     </View>
   );
 }
@@ -89,7 +91,14 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   picture: { flexGrow: 1, justifyContent: 'flex-end', padding: SPACE.xl },
   promise: { color: BRAND.summit },
-  sheet: { gap: SPACE.l, padding: SPACE.xl, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  sheet: {
+    gap: SPACE.l,
+    padding: SPACE.xl,
+    paddingBottom: SPACE.s,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
+  footer: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.s },
   reason: { flexDirection: 'row', gap: SPACE.l },
   words: { flex: 1 },
 });
