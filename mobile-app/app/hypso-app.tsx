@@ -30,7 +30,10 @@ function ThemedApp({ onShown }: Pick<HypsoAppProps, 'onShown'>) {
     ...MaterialCommunityIcons.font,
   });
   useAlertToasts();
-  if (!isReady || !(hasFonts || fontError)) return null;
+
+  // If a font fails to load, the app shows in the system's.
+  const isLoadingFonts = !hasFonts && !fontError;
+  if (!isReady || isLoadingFonts) return null;
 
   return (
     <PaperProvider theme={theme}>

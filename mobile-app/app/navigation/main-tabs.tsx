@@ -7,7 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '@/config/routes';
-import { ignoringSecondTap } from '@/features/shared/components/second-tap';
+import { actOnPress } from '@/features/shared/components/second-tap';
 import { usePalette } from '@/features/shared/hooks/use-palette';
 import { CloudGlowScreen } from '../screens/cloud-glow-screen';
 import { DashboardScreen } from '../screens/dashboard-screen';
@@ -29,7 +29,7 @@ function TabButton(props: BottomTabBarButtonProps) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
       android_ripple={props.android_ripple}
-      onPress={(event) => ignoringSecondTap(() => props.onPress?.(event))(event)}
+      onPress={(event) => actOnPress(event, () => props.onPress?.(event))}
       style={props.style}
     >
       {props.children}
@@ -56,12 +56,14 @@ const tab = (title: string, icon: string): BottomTabNavigationOptions => ({
 });
 
 export function MainTabs() {
+  const { mutedText } = usePalette();
+  const insets = useSafeAreaInsets();
   const options: BottomTabNavigationOptions = {
     headerShown: false,
     tabBarButton: (props) => <TabButton {...props} />,
     tabBarLabelPosition: 'below-icon',
-    tabBarInactiveTintColor: usePalette().mutedText,
-    tabBarStyle: { height: BAR_HEIGHT + useSafeAreaInsets().bottom },
+    tabBarInactiveTintColor: mutedText,
+    tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
   };
   return (
     <Tabs.Navigator screenOptions={options} screenLayout={screenLayout}>

@@ -11,7 +11,14 @@ interface ScreenLayoutProps {
   children: ReactNode;
 }
 
-/** The store as one screen hears it: silent while the screen is out of view. */
+/**
+ * The app's one store, except that it tells a screen of changes only while that screen is in view.
+ * Samples change the store every second, and rendering them unseen would drain the battery.
+ *
+ * The navigator's `freezeOnBlur` does not do this. The stack never freezes the screen just beneath
+ * the top one, which is often the dashboard. Nor is the top one frozen while a hike is recorded on
+ * a locked phone.
+ */
 function useStoreInView() {
   const store = useStore<RootState>();
   const navigation = useNavigation();
@@ -21,10 +28,12 @@ function useStoreInView() {
       let wasInFront = true;
       const stopChanges = store.subscribe(() => {
         const isInFront = selectIsInFront(store.getState());
-        // A screen still hears that the app has left, so that it can stop its sensors.
-        if (navigation.isFocused() && (isInFront || wasInFront)) listener();
+        // A screen is still told that the app has left, so that it can stop its sensors.
+        const hasJustLeft = wasInFront && !isInFront;
         wasInFront = isInFront;
+        if (navigation.isFocused() && (isInFront || hasJustLeft)) listener();
       });
+      // A screen that comes back into view catches up.
       const stopFocus = navigation.addListener('focus', listener);
       return () => {
         stopChanges();
@@ -37,8 +46,9 @@ function useStoreInView() {
 
 function ScreenLayout({ children }: ScreenLayoutProps) {
   const dispatch = useAppDispatch();
+  const store = useStoreInView();
   return (
-    <Provider store={useStoreInView()}>
+    <Provider store={store}>
       <ErrorBoundary
         FallbackComponent={BrokenScreen}
         onError={(error) => dispatch(logError('A screen failed', error))}

@@ -10,8 +10,9 @@ interface DoubleTapAreaProps {
 }
 
 export function DoubleTapArea({ testId, onDoubleTap, children }: DoubleTapAreaProps) {
+  const doubleTap = useDoubleTap(testId, onDoubleTap);
   return (
-    <GestureDetector gesture={useDoubleTap(testId, onDoubleTap)}>
+    <GestureDetector gesture={doubleTap}>
       <View collapsable={false} style={styles.fill}>
         {children}
       </View>

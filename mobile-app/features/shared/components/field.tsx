@@ -10,6 +10,7 @@ export interface FieldProps extends Omit<TextInputProps, 'error' | 'ref'> {
 
 export function Field({ label, problem, ...props }: FieldProps) {
   useAnnouncement(problem);
+  const { isDark } = usePalette();
   const hasProblem = problem !== undefined;
   return (
     <View>
@@ -18,7 +19,7 @@ export function Field({ label, problem, ...props }: FieldProps) {
         label={label}
         accessibilityLabel={label}
         error={hasProblem}
-        keyboardAppearance={usePalette().isDark ? 'dark' : 'light'}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         {...props}
       />
       {hasProblem && (

@@ -10,16 +10,15 @@ interface RowProps {
 
 /** Equal cells side by side, which wrap on a narrow phone or with large text. */
 export function Row({ children, cellWidth = 132 }: RowProps) {
-  const flexBasis = cellWidth * useWindowDimensions().fontScale;
-  return (
-    <View style={styles.row}>
-      {Children.map(
-        children,
-        (child) =>
-          isValidElement(child) && <View style={[styles.cell, { flexBasis }]}>{child}</View>,
-      )}
-    </View>
-  );
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = cellWidth * fontScale;
+
+  const cells = Children.map(children, (child) => {
+    // A child that a condition has left out gets no cell.
+    if (!isValidElement(child)) return null;
+    return <View style={[styles.cell, { flexBasis }]}>{child}</View>;
+  });
+  return <View style={styles.row}>{cells}</View>;
 }
 
 const styles = StyleSheet.create({

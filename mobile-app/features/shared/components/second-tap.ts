@@ -32,10 +32,14 @@ export function actOnTap(spot: Spot, action: () => void) {
   action();
 }
 
-/** Makes an `onPress`. `Touchable` and the other shared controls do this already. */
-export const ignoringSecondTap = (action: () => void) => (event?: GestureResponderEvent) => {
-  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-  // A press by TalkBack or a keyboard has no spot.
+/** Does the same for a press. One by TalkBack or a keyboard has no spot, and always counts. */
+export function actOnPress(event: GestureResponderEvent | undefined, action: () => void) {
+  const x = event?.nativeEvent.pageX;
+  const y = event?.nativeEvent.pageY;
   if (x === undefined || y === undefined) action();
   else actOnTap({ x, y }, action);
-};
+}
+
+/** Makes an `onPress`. `Touchable` and the other shared controls do this already. */
+export const ignoringSecondTap = (action: () => void) => (event?: GestureResponderEvent) =>
+  actOnPress(event, action);

@@ -9,8 +9,9 @@ interface TextProps {
 }
 
 export function Label({ children }: TextProps) {
+  const { mutedText } = usePalette();
   return (
-    <Text variant="labelLarge" style={{ color: usePalette().mutedText }}>
+    <Text variant="labelLarge" style={{ color: mutedText }}>
       {children}
     </Text>
   );
@@ -21,8 +22,9 @@ export function Body({ children }: TextProps) {
 }
 
 export function Caption({ children }: TextProps) {
+  const { mutedText } = usePalette();
   return (
-    <Text variant="bodyMedium" style={{ color: usePalette().mutedText }}>
+    <Text variant="bodyMedium" style={{ color: mutedText }}>
       {children}
     </Text>
   );

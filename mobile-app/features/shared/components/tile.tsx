@@ -51,7 +51,8 @@ interface LiveTileProps {
 
 /** Follows the store by itself, so a new value renders this tile and nothing around it. */
 export function LiveTile({ select, isLarge }: LiveTileProps) {
-  return <Tile isLarge={isLarge} {...useAppSelector(select)} />;
+  const text = useAppSelector(select);
+  return <Tile isLarge={isLarge} {...text} />;
 }
 
 const styles = StyleSheet.create({

@@ -13,15 +13,14 @@ export function UnsavedGuard({ hasUnsavedText }: UnsavedGuardProps) {
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedText, ({ data }) => setLeaving(data.action));
 
+  if (!leaving) return null;
   return (
-    leaving && (
-      <ConfirmDialog
-        title="Leave without saving?"
-        message="What you typed will be lost."
-        confirmLabel="Leave"
-        onConfirm={() => navigation.dispatch(leaving)}
-        onCancel={() => setLeaving(null)}
-      />
-    )
+    <ConfirmDialog
+      title="Leave without saving?"
+      message="What you typed will be lost."
+      confirmLabel="Leave"
+      onConfirm={() => navigation.dispatch(leaving)}
+      onCancel={() => setLeaving(null)}
+    />
   );
 }

@@ -8,6 +8,10 @@ export function useLoaded<Result>(load: () => AppThunk<Promise<Result>>): Result
   const dispatch = useAppDispatch();
   const [result, setResult] = useState<Result | null>(null);
 
-  useWhileInView(useCallback(() => void dispatch(load()).then(setResult), [dispatch, load]));
+  const reload = useCallback(() => {
+    void dispatch(load()).then(setResult);
+  }, [dispatch, load]);
+  useWhileInView(reload);
+
   return result;
 }
