@@ -33,6 +33,14 @@ test('with no signal, a try comes only every 10 minutes', async () => {
   expect(app.backend.requests).toHaveLength(6);
 });
 
+test('however fast the user climbs, a request comes at most once a minute', async () => {
+  const app = await runOnline();
+
+  await app.pass({ seconds: 55, upM: 400 });
+
+  expect(app.backend.requests).toHaveLength(1);
+});
+
 test('weather comes as soon as the connection returns', async () => {
   const app = await runApp();
   await app.pass({ seconds: 5 });

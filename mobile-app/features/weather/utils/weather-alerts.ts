@@ -39,12 +39,14 @@ export function findHumidityShift(
   latest: WeatherSnapshot,
   earlier: WeatherSnapshot[],
 ): Finding | null {
-  const shift = inHumidityWindow(earlier, latest)
-    .filter((other) => distanceBetweenM(other, latest) <= SAME_AREA_M)
-    .map((other) => humidityRise(other, latest))
-    .find((points) => Math.abs(points) >= HUMIDITY_SHIFT_POINTS);
-  if (shift === undefined) return null;
+  const before = inHumidityWindow(earlier, latest).find(
+    (other) =>
+      Math.abs(humidityRise(other, latest)) >= HUMIDITY_SHIFT_POINTS &&
+      distanceBetweenM(other, latest) <= SAME_AREA_M,
+  );
+  if (!before) return null;
 
+  const shift = humidityRise(before, latest);
   const change = `${shift > 0 ? 'rose' : 'fell'} ${formatNumber(Math.abs(shift))} points`;
   return { value: shift, message: `Humidity ${change} within 3 h. The weather may be changing.` };
 }
