@@ -33,15 +33,15 @@ test('a step up renders the altitude and the pressure, and nothing else', async 
   ]);
 });
 
-test.each([[['Settings']], [['Tools', 'Hiking', 'Start', 'Past hikes']]])(
-  'no screen behind %j renders',
-  async (path) => {
-    const app = await openSettled();
-    await go(...path);
+test.each([
+  { cover: 'another tab', path: ['Settings'] },
+  { cover: 'a screen on top', path: ['Tools', 'Hiking', 'Start', 'Past hikes'] },
+])('a screen that is hidden by $cover does not render', async ({ path }) => {
+  const app = await openSettled();
+  await go(...path);
 
-    expect(await textsRendered(app, { seconds: 10, upM: 20 })).toEqual([]);
-  },
-);
+  expect(await textsRendered(app, { seconds: 10, upM: 20 })).toEqual([]);
+});
 
 test('nothing renders on a locked phone', async () => {
   const app = await openSettled();

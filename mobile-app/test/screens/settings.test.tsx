@@ -3,17 +3,17 @@ import { Keyboard } from 'react-native';
 import { go, openApp, press, settle, type } from '../rendered-app';
 
 test.each([
-  [['Settings', 'Emergency contacts']],
-  [['Settings', 'Pin SOS on the dashboard']],
-  [['Settings', 'Skin type']],
-  [['Settings', 'Comfort log']],
-  [['Settings', 'Theme', 'Forest']],
-  [['Tools', 'Weather Trend']],
-  [['Tools', 'Hiking', 'Activity: Hiking']],
-])('%j leads a free user to the paywall', async (path) => {
+  { control: 'Emergency contacts', path: ['Settings'] },
+  { control: 'Pin SOS on the dashboard', path: ['Settings'] },
+  { control: 'Skin type', path: ['Settings'] },
+  { control: 'Comfort log', path: ['Settings'] },
+  { control: 'Forest', path: ['Settings', 'Theme'] },
+  { control: 'Weather Trend', path: ['Tools'] },
+  { control: 'Activity: Hiking', path: ['Tools', 'Hiking'] },
+])('"$control" leads a free user to the paywall', async ({ control, path }) => {
   await openApp();
 
-  await go(...path);
+  await go(...path, control);
 
   expect(screen.getByText('What Pro adds')).toBeVisible();
 });
