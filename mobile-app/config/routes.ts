@@ -4,6 +4,7 @@ export type PlainRoute =
   | 'Tabs'
   | 'CheckIn'
   | 'AltitudeSafety'
+  | 'SymptomCheck'
   | 'Calibration'
   | 'Sos'
   | 'Hiking'

@@ -1,17 +1,11 @@
-import { runInThisContext } from 'node:vm';
 import { selectHike } from '@/features/hiking';
 import { selectSunTexts } from '@/features/position';
 import { hike, walk } from './hiking-app';
-
-// Jest gives each test a copy of `process`, and only the real one changes the time zone.
-const { env } = runInThisContext('process');
-const HOME_ZONE = env.TZ;
-
-afterEach(() => (env.TZ = HOME_ZONE));
+import { setTimeZone } from './time-zone';
 
 async function crossIntoLondonTime() {
   const app = await hike([walk(1)]);
-  env.TZ = 'Europe/London';
+  setTimeZone('Europe/London');
   await app.pass(walk(1));
   return app;
 }

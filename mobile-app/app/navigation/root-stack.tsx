@@ -21,6 +21,7 @@ import {
   ThemeScreen,
 } from '../screens/settings-pages';
 import { SosScreen } from '../screens/sos-screen';
+import { SymptomCheckScreen } from '../screens/symptom-check-screen';
 import { WeatherScreen, WeatherTrendScreen } from '../screens/weather-screens';
 import { MainTabs } from './main-tabs';
 import { screenLayout } from './screen-layout';
@@ -43,6 +44,7 @@ export function RootStack() {
           options={{ animation: 'fade', animationDuration: DURATION_MS.short }}
         />
         <Stack.Screen name="AltitudeSafety" component={AltitudeSafetyScreen} />
+        <Stack.Screen name="SymptomCheck" component={SymptomCheckScreen} />
         <Stack.Screen name="Calibration" component={CalibrationScreen} />
         {/* From iOS 26 on, a swipe anywhere goes back, which would cancel the countdown. */}
         <Stack.Screen name="Sos" component={SosScreen} options={{ gestureEnabled: false }} />

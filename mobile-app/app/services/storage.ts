@@ -31,7 +31,15 @@ import {
   selectNow,
   stateStored,
 } from '@/features/shared';
-import { savedRisk } from '@/features/sickness-risk';
+import {
+  deleteChecksBefore,
+  deleteNightsBefore,
+  migrateToNights,
+  recordNewNights,
+  restoreChecks,
+  restoreNights,
+  savedRisk,
+} from '@/features/sickness-risk';
 import { restoreContacts } from '@/features/sos';
 import { restoreComfortLog, savedWeather } from '@/features/weather';
 import type { AppStore, AppThunk, RootState } from '../store-types';
@@ -71,7 +79,10 @@ export const storeReading = (): AppThunk<Promise<void>> => async (dispatch, getS
 
   const reading = selectReading(state);
   const hike = selectIsRecording(state) ? selectHike(state) : null;
-  if (reading) statements.push(dispatch(recordReading(reading, hike?.id ?? null)));
+  if (reading) {
+    statements.push(...dispatch(recordNewNights()));
+    statements.push(dispatch(recordReading(reading, hike?.id ?? null)));
+  }
 
   dispatch(stateStored());
   await dispatch(save(...statements));
@@ -93,7 +104,10 @@ export const restoreEverything =
       dispatch(restoreHike()),
       dispatch(restoreContacts()),
       dispatch(restoreComfortLog()),
+      dispatch(restoreNights()),
+      dispatch(restoreChecks()),
     ]);
+    await dispatch(migrateToNights());
   };
 
 /** Counts back from the newest reading, so after months away the last known altitude is still there. */
@@ -101,5 +115,12 @@ export const deleteOldRecords = (): AppThunk<Promise<void>> => async (dispatch, 
   const newest = selectRecentReadings(getState()).at(-1);
   if (!newest) return;
   const beforeTs = newest.ts - KEPT_FOR_MS;
-  await dispatch(save(deleteLooseReadingsBefore(beforeTs), deleteAlertsBefore(beforeTs)));
+  await dispatch(
+    save(
+      deleteLooseReadingsBefore(beforeTs),
+      deleteAlertsBefore(beforeTs),
+      deleteNightsBefore(beforeTs),
+      deleteChecksBefore(beforeTs),
+    ),
+  );
 };

@@ -4,7 +4,7 @@ import type { AppStore, AppThunk } from '@/app/store-types';
 import { returnToAutomatic, setKnownAltitude } from '@/features/altimeter';
 import { pauseHike, resumeHike, startHike, stopHike } from '@/features/hiking';
 import type { Notifier } from '@/features/shared';
-import { answerYesterday } from '@/features/sickness-risk';
+import { enterLastNight } from '@/features/sickness-risk';
 import { connect, createPhone, sense } from '../headless/phone';
 import { selectShown } from './shown';
 import { fixOf, type TraceRow } from './trace';
@@ -12,7 +12,7 @@ import { fixOf, type TraceRow } from './trace';
 const ACTIONS: Record<string, (metres: number) => AppThunk<unknown>> = {
   'known-altitude=': setKnownAltitude,
   automatic: returnToAutomatic,
-  'yesterday-at=': answerYesterday,
+  'yesterday-at=': enterLastNight,
   'start-hike': startHike,
   'pause-hike': pauseHike,
   'resume-hike': resumeHike,

@@ -2,7 +2,7 @@ import type { RootState } from '@/app/store-types';
 import { selectAltitude, selectOxygen, selectPressure } from '@/features/altimeter';
 import { selectHike } from '@/features/hiking';
 import { formatDms, selectFix, selectSunToday } from '@/features/position';
-import { selectAssessment } from '@/features/sickness-risk';
+import { isSure, selectAssessment, selectTrip } from '@/features/sickness-risk';
 
 const inSeconds = (ts: number | undefined) => (ts === undefined ? null : Math.round(ts / 1000));
 
@@ -10,6 +10,7 @@ const inSeconds = (ts: number | undefined) => (ts === undefined ? null : Math.ro
 export function selectShown(state: RootState) {
   const altitude = selectAltitude(state);
   const risk = selectAssessment(state);
+  const { lastNight } = selectTrip(state);
   const fix = selectFix(state);
   const sun = selectSunToday(state);
   const hike = selectHike(state);
@@ -21,6 +22,7 @@ export function selectShown(state: RootState) {
     oxygenPct: selectOxygen(state)?.pct ?? null,
     risk: risk?.level ?? null,
     ascentM: risk?.ascentM ?? null,
+    night: risk && { lastM: lastNight.altitudeM, isSure: isSure(lastNight), limitM: risk.limitM },
     dms: fix && formatDms(fix),
     sunrise: inSeconds(sun?.sunrises[0]),
     sunset: inSeconds(sun?.sunsets[0]),

@@ -28,7 +28,7 @@ export const PLACES = {
   mandaraHut: { name: 'Mandara Hut', altitudeM: 2720, lat: -3.1806, lon: 37.5139 },
   horomboHut: { name: 'Horombo Hut', altitudeM: 3720, lat: -3.1389, lon: 37.4389 },
   saddle: { name: 'The Saddle', altitudeM: 4400, lat: -3.0944, lon: 37.4117 },
-  kiboHut: { name: 'Kibo Hut', altitudeM: 4720, lat: -3.0817, lon: 37.3892 },
+  kiboHut: { name: 'Kibo Hut', altitudeM: 4703, lat: -3.0817, lon: 37.3892 },
   uhuruPeak: { name: 'Uhuru Peak', altitudeM: 5895, lat: -3.0764, lon: 37.354 },
 
   // Peru

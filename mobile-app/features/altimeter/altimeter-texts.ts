@@ -8,6 +8,7 @@ import {
   formatMargin,
   formatNumber,
   formatQuiet,
+  formatRoundLength,
   pressureQuantity,
   selectNow,
   type TileText,
@@ -19,10 +20,13 @@ import {
   selectLivePressure,
   selectOxygen,
   selectPressure,
+  selectReading,
+  selectRecentReadings,
 } from './altimeter-selectors';
 import type { Altitude } from './utils/altitude';
 import { SEA_LEVEL_OXYGEN_PCT } from './utils/atmosphere';
 import type { Calibration } from './utils/calibration';
+import { climbRateMps } from './utils/climb-rate';
 import { formatAltitudeFigure } from './utils/format-altitude';
 
 const NO_PRESSURE_REASONS: Record<BarometerAccess, string> = {
@@ -75,6 +79,15 @@ export function selectTrustText(state: RootState): string {
   return `${formatMargin(altitude.errorM, selectUnits(state))} · ${selectAltitudeAge(state) ?? source}`;
 }
 
+/** As "Climbing 320 m/h", or null while the user is not. */
+export function selectClimbRateText(state: RootState): string | null {
+  const here = selectReading(state);
+  const rateMps = here && climbRateMps(selectRecentReadings(state), here);
+  return rateMps === null
+    ? null
+    : `Climbing ${formatRoundLength(3600 * rateMps, selectUnits(state))}/h`;
+}
+
 export function selectAltitudeTile(state: RootState): TileText {
   const { figure, unit } = selectAltitudeTexts(state);
   return {
@@ -101,7 +114,7 @@ export function selectPressureTile(state: RootState): TileText {
 }
 
 export function selectOxygenTile(state: RootState): TileText {
-  const label = 'Oxygen';
+  const label = 'Equiv. oxygen';
   const oxygen = selectOxygen(state);
   if (!oxygen) return { label, value: DASH, caption: selectNoPressureReason(state) };
 

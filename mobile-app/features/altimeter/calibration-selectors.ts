@@ -4,7 +4,7 @@ import { selectUnits } from '@/features/settings';
 import {
   DASH,
   formatClock,
-  formatLength,
+  formatRoundLength,
   formatMargin,
   formatSpan,
   pressureQuantity,
@@ -60,7 +60,7 @@ export function selectKnownAltitudeLife(state: RootState): string {
   if (knownTs !== null && selectNow(state) >= knownTs + spanMs) {
     return 'It lasts until the next good GPS fix.';
   }
-  return `It outweighs GPS ${howLong(spanMs)}, or until you are ${formatLength(heightM, units)} higher or lower. After that, the next good fix ends it.`;
+  return `It outweighs GPS ${howLong(spanMs)}, or until you are ${formatRoundLength(heightM, units)} higher or lower. After that, the next good fix ends it.`;
 }
 
 export function selectGpsTile(state: RootState): TileText {

@@ -9,6 +9,7 @@ export * from './services/database-service';
 export * from './services/motion-service';
 export * from './services/saved-slices';
 export * from './services/system-service';
+export * from './utils/json-text';
 export * from './utils/numbers';
 export type * from './utils/parsed';
 export * from './utils/plain-digits';

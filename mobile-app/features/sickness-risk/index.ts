@@ -1,4 +1,12 @@
-export { riskSlice, savedRisk, selectAssessment } from './risk-slice';
-export { selectAscentTile } from './risk-texts';
-export * from './services/risk-service';
 export * from './alert-rule';
+export { selectTrip } from './night-selectors';
+export { deleteNightsBefore } from './repositories/night-repository';
+export { deleteChecksBefore } from './repositories/symptom-repository';
+export { selectAssessment, selectChecks } from './risk-selectors';
+export { riskSlice, savedRisk } from './risk-slice';
+export { selectDaySoFarText } from './risk-texts';
+export * from './services/format-1-nights';
+export * from './services/night-service';
+export { checkSymptoms, restoreChecks } from './services/symptom-service';
+export { isSure } from './utils/night';
+export type { Answers } from './utils/symptoms';

@@ -1,23 +1,38 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { selectHeight, selectRecentReadings, selectThisMinute } from '@/features/altimeter';
-import { selectActiveProfile } from '@/features/settings';
-import { createAppSelector, mergeRestored, restoredAction } from '@/features/shared';
-import { assess } from './utils/assessment';
-import { type Answer, summariseLastDay } from './utils/last-day';
+import { mergeRestored, restoredAction } from '@/features/shared';
+import { type NightEntry, nightEntrySchema, type RecordedNight, TRIP_NIGHTS } from './utils/night';
+import type { SymptomCheck } from './utils/symptoms';
 
+/** Each list is oldest first. */
 interface RiskState {
-  answer: Answer | null;
+  recordedNights: RecordedNight[];
+  entries: NightEntry[];
+  checks: SymptomCheck[];
 }
 
-const initialState: RiskState = { answer: null };
+const initialState: RiskState = { recordedNights: [], entries: [], checks: [] };
 
 export const riskSlice = createSlice({
   name: 'risk',
   initialState,
   reducers: {
-    yesterdayAnswered(state, { payload }: PayloadAction<Answer>) {
-      state.answer = payload;
+    nightsRecorded(state, { payload: nights }: PayloadAction<RecordedNight[]>) {
+      const others = state.recordedNights.filter(
+        ({ day }) => !nights.some((night) => night.day === day),
+      );
+      state.recordedNights = [...others, ...nights].sort((a, b) => a.day - b.day);
+    },
+    nightEntered(state, { payload: entry }: PayloadAction<NightEntry>) {
+      const others = state.entries.filter(({ day }) => day !== entry.day);
+      state.entries = [...others, entry].slice(-TRIP_NIGHTS);
+    },
+    checksAdded(state, { payload: checks }: PayloadAction<SymptomCheck[]>) {
+      const others = state.checks.filter(({ id }) => !checks.some((check) => check.id === id));
+      state.checks = [...others, ...checks].sort((a, b) => a.ts - b.ts);
+    },
+    checkDeleted(state, { payload: id }: PayloadAction<string>) {
+      state.checks = state.checks.filter((check) => check.id !== id);
     },
   },
   extraReducers: (builder) => builder.addCase(restoredAction('risk'), mergeRestored),
@@ -25,19 +40,7 @@ export const riskSlice = createSlice({
 
 export const savedRisk = {
   name: riskSlice.name,
-  schema: z.object({
-    answer: z.object({ ts: z.number(), altitudeM: z.number().nullable() }).nullable(),
-  }),
+  schema: z.object({ entries: z.array(nightEntrySchema) }),
 };
 
-export const { yesterdayAnswered } = riskSlice.actions;
-
-export const selectLastDay = createAppSelector(
-  [selectRecentReadings, (state) => state.risk.answer, selectThisMinute],
-  summariseLastDay,
-);
-
-export const selectAssessment = createAppSelector(
-  [selectHeight, selectLastDay, selectActiveProfile],
-  assess,
-);
+export const { nightsRecorded, nightEntered, checksAdded, checkDeleted } = riskSlice.actions;

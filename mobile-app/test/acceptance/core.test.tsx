@@ -62,6 +62,6 @@ test('3. 700 hPa shows 14.4% oxygen and a High risk in Altitude Safety', async (
 
   await press(/^Altitude sickness risk/);
 
-  expect(screen.getByLabelText('Oxygen, 14.4%, 69% of sea level')).toBeVisible();
+  expect(screen.getByLabelText('Equiv. oxygen, 14.4%')).toBeVisible();
   expect(screen.getByLabelText(/^Risk level: High/)).toBeVisible();
 });

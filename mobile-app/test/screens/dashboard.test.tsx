@@ -68,8 +68,15 @@ test('choosing the other slot’s reading swaps the two', async () => {
   await gesture('slot-1');
   await press('Oxygen');
 
-  expect(screen.getAllByText(/^(Oxygen|Pressure)$/).map(({ children }) => children[0])).toEqual([
-    'Oxygen',
-    'Pressure',
-  ]);
+  expect(
+    screen.getAllByText(/^(Equiv. oxygen|Pressure)$/).map(({ children }) => children[0]),
+  ).toEqual(['Equiv. oxygen', 'Pressure']);
+});
+
+test('it says when the sensors disagree', async () => {
+  const app = await openApp({ altitudeM: 400 });
+
+  await settle(() => app.pass({ seconds: 60, pressureHpa: 700 }));
+
+  expect(screen.getByText(/^GPS may be wrong/)).toBeVisible();
 });

@@ -29,7 +29,7 @@ test('a step up renders the altitude and the pressure, and nothing else', async 
     'Pressure',
     '898.5',
     ' hPa',
-    'On the spot',
+    'Steady since 14:39',
   ]);
 });
 

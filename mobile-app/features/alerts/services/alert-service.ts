@@ -38,17 +38,23 @@ const notify =
     if (!isShown) dispatch(notificationFailed(alert));
   };
 
-const newSpell = (state: RootState, kind: AlertKind, { value, message }: Finding): Alert => ({
-  id: nanoid(),
-  kind,
-  ts: selectNow(state),
-  value,
-  message,
-  firedTs: selectLatestAlerts(state)[kind]?.firedTs ?? null,
-  timesFired: 0,
-  isDismissed: false,
-  isOngoing: true,
-});
+function newSpell(state: RootState, kind: AlertKind, finding: Finding): Alert {
+  const { value, message, firedTs } = selectLatestAlerts(state)[kind] ?? {
+    ...finding,
+    firedTs: null,
+  };
+  return {
+    id: nanoid(),
+    kind,
+    ts: selectNow(state),
+    value,
+    message,
+    firedTs,
+    timesFired: 0,
+    isDismissed: false,
+    isOngoing: true,
+  };
+}
 
 const followFinding =
   (kind: AlertKind, finding: Finding): AppThunk =>

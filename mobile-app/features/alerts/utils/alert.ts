@@ -17,9 +17,9 @@ export const alertSchema = z.object({
   kind: alertKindSchema,
   /** When the spell began, or last fired. */
   ts: z.number(),
+  // These three are of the kind's last notification, in this spell or an earlier one.
   value: z.number(),
   message: z.string(),
-  /** When this kind last fired, in this spell or an earlier one. */
   firedTs: z.number().nullable(),
   timesFired: z.number(),
   isDismissed: sqlBoolean,

@@ -52,6 +52,7 @@ export const altimeterCheckpoint = defineCheckpoint<Altimeter>(
     calibration: calibration.nullable(),
     gpsTrack: gpsTrack.nullable(),
     knownAltitude: knownAltitude.nullable(),
+    correctedTs: number.nullable(),
     heightFirstSeen: z
       .object({ lat: number, lon: number, heightM: number, baroAltM: number })
       .nullable(),

@@ -12,11 +12,12 @@ const replaceKnownAltitude =
   (knownAltitude: KnownAltitude | null): AppThunk<Promise<boolean>> =>
   (dispatch, getState) => {
     const altimeter = selectAltimeter(getState());
-    dispatch(altimeterChanged({ ...altimeter, knownAltitude }));
+    const now = selectNow(getState());
+    dispatch(altimeterChanged({ ...altimeter, knownAltitude, correctedTs: now }));
     const statements = [writeAltimeter(getState())];
 
     const replaced = altimeter.knownAltitude;
-    if (replaced && isRecent(replaced.ts, selectNow(getState()), UNDO_WITHIN_MS)) {
+    if (replaced && isRecent(replaced.ts, now, UNDO_WITHIN_MS)) {
       dispatch(offsetsZeroed({ sinceTs: replaced.ts }));
       statements.push(zeroOffsetsSince(replaced.ts));
     }

@@ -16,6 +16,8 @@ export interface Altimeter {
   calibration: Calibration | null;
   gpsTrack: GpsTrack | null;
   knownAltitude: KnownAltitude | null;
+  /** When the user last set or withdrew a known altitude. */
+  correctedTs: number | null;
   /** Where GPS first gave the height that it gives now. */
   heightFirstSeen: ReportedHeight | null;
   cabinSeenTs: number | null;
@@ -26,6 +28,7 @@ export const NEW_ALTIMETER: Altimeter = {
   calibration: null,
   gpsTrack: null,
   knownAltitude: null,
+  correctedTs: null,
   heightFirstSeen: null,
   cabinSeenTs: null,
 };

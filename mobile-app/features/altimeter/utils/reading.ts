@@ -35,7 +35,7 @@ export type Reading = z.infer<typeof readingSchema>;
 
 export const shownAltitudeM = ({ autoAltM, altOffsetM }: Height) => autoAltM + altOffsetM;
 
-const VAGUE_ERROR_M = 100;
+export const VAGUE_ERROR_M = 100;
 
 /** A vague GPS altitude has no pressure to fall back on, so no rise can be measured from it. */
 export const isVague = ({ source, errorM }: Height) => source === 'gps' && errorM > VAGUE_ERROR_M;

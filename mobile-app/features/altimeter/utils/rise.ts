@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@/features/shared';
-import type { Height } from './reading';
+import { type Height, VAGUE_ERROR_M } from './reading';
 
 // The most that a rise by altitude and the same rise by pressure can honestly differ.
 const WARM_AIR_SHARE = 0.08;
@@ -22,3 +22,7 @@ export function riseBetweenM(from: Height, to: Height): number {
   const explainedM = WARM_AIR_SHARE * Math.abs(byPressureM) + NOISE_M + weatherM;
   return Math.abs(byAltitudeM - byPressureM) <= explainedM ? byAltitudeM : byPressureM;
 }
+
+/** Without a pressure at both ends, a rise from a rough altitude would be mostly its error. */
+export const isComparable = (from: Height, to: Height) =>
+  from.errorM <= VAGUE_ERROR_M || (from.baroAltM !== null && to.baroAltM !== null);

@@ -48,7 +48,7 @@ export function Slot({ index, tiles }: SlotProps) {
         <LiveTile select={tiles[kind]} />
         <View style={styles.corner}>
           <IconAction
-            icon="dots-horizontal"
+            icon="dots-vertical"
             label={`Change slot ${index + 1}`}
             onPress={openPicker}
           />
@@ -69,5 +69,5 @@ export function Slot({ index, tiles }: SlotProps) {
 
 const styles = StyleSheet.create({
   slot: { flexGrow: 1 },
-  corner: { position: 'absolute', top: -2, right: 0 },
+  corner: { position: 'absolute', top: -2, right: -8 },
 });

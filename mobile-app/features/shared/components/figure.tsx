@@ -19,6 +19,27 @@ export function Figure({ size = FIGURE_SIZE.medium, color, style, ...props }: Fi
   );
 }
 
+const UNIT_SCALE = 0.6;
+
+interface FigureWithUnitProps {
+  value: string;
+  unit?: string;
+  size: number;
+  color?: string;
+}
+
+export function FigureWithUnit({ value, unit, size, color }: FigureWithUnitProps) {
+  const { mutedText } = usePalette();
+  return (
+    <Figure size={size} color={color}>
+      {value}
+      {unit !== undefined && (
+        <Figure size={size * UNIT_SCALE} color={mutedText}>{` ${unit}`}</Figure>
+      )}
+    </Figure>
+  );
+}
+
 const styles = StyleSheet.create({
   figure: { fontFamily: FIGURE_FONT, fontVariant: ['tabular-nums'], includeFontPadding: false },
 });

@@ -22,7 +22,7 @@ export function Panel({ title, padding = 'roomy', style, children, ...props }: P
       ]}
     >
       {title !== undefined && (
-        <Text variant="titleMedium" role="heading">
+        <Text variant="titleMedium" role="heading" style={styles.title}>
           {title}
         </Text>
       )}
@@ -36,4 +36,5 @@ const styles = StyleSheet.create({
   roomy: { padding: SPACE.l, gap: SPACE.s },
   tight: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s + 2 },
   none: {},
+  title: { fontWeight: '700' },
 });

@@ -4,11 +4,9 @@ import { FIGURE_SIZE } from '@/constants/typography';
 import { usePalette } from '../hooks/use-palette';
 import { useAppSelector } from '../hooks/use-store';
 import type { TileText } from '../utils/tile-text';
-import { Figure } from './figure';
+import { FigureWithUnit } from './figure';
 import { Panel } from './panel';
 import { Caption, Label } from './text';
-
-const UNIT_SCALE = 0.6;
 
 interface TileProps extends TileText {
   isLarge?: boolean;
@@ -31,12 +29,7 @@ export function Tile({ label, value, unit, caption, isStale = false, isLarge = f
       ]}
     >
       <Label>{label}</Label>
-      <Figure size={size} color={color}>
-        {value}
-        {unit !== undefined && (
-          <Figure size={size * UNIT_SCALE} color={mutedText}>{` ${unit}`}</Figure>
-        )}
-      </Figure>
+      <FigureWithUnit value={value} unit={unit} size={size} color={color} />
       {caption !== undefined && <Caption>{caption}</Caption>}
     </Panel>
   );

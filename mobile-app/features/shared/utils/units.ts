@@ -63,6 +63,15 @@ const inWords = ({ value, unit }: Quantity) => `${value} ${unit}`;
 export const formatLength = (metres: number, units: Units) =>
   inWords(lengthQuantity(metres, units));
 
+const ROUND_TO = { m: 10, ft: 100 };
+
+/** For advice, where "9,186 ft" would claim a precision that "2,800 m" never had. */
+export function formatRoundLength(metres: number, units: Units): string {
+  const step = ROUND_TO[units.length];
+  const rounded = Math.round(inLengthUnit(metres, units) / step) * step;
+  return `${formatNumber(rounded)} ${units.length}`;
+}
+
 export const formatMargin = (metres: number, units: Units) =>
   `±${formatLength(Math.max(1, metres), units)}`;
 

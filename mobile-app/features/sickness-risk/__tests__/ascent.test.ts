@@ -1,202 +1,127 @@
-import { returnToAutomatic, setKnownAltitude } from '@/features/altimeter';
+import { setKnownAltitude } from '@/features/altimeter';
 import { runApp } from '@/test/running-app';
-import { selectAssessment } from '../risk-slice';
-import { answerYesterday } from '../services/risk-service';
+import { glance, trek } from '@/test/trekking-app';
+import { selectAscentTile, selectRiskTexts } from '../risk-texts';
+import { enterLastNight } from '../services/night-service';
 
-async function glance(app, hoursLater, atM) {
-  await app.relaunch({ hoursLater, atM });
-  await app.pass({ seconds: 10 });
-}
+test.each([
+  [
+    'a glance each evening gives the day’s ascent',
+    ['1 19:00 2610', '2 19:12 3000', '3 19:00 3400'],
+    400,
+  ],
+  ['a day’s ascent still counts at dawn', ['1 18:00 2800', '2 15:00 3450', '3 06:00 3450'], 650],
+  [
+    'an ascent fades as its hours leave the last 24',
+    ['1 19:00 2800', '2 16:00 3400', '3 11:00 3400'],
+    300,
+  ],
+  ['a long gap does not hide a big day', ['1 06:00 2000', '2 17:00 3400'], 1400],
+  [
+    'after a week away it counts from the last altitude known',
+    ['1 12:00 400', '8 12:00 3000'],
+    2600,
+  ],
+  [
+    'ups and downs are not summed',
+    ['1 19:00 2800', '2 19:00 2800', '3 10:00 3100', '3 12:00 2800', '3 14:00 3100'],
+    300,
+  ],
+  [
+    'it counts from a valley crossed today',
+    ['1 19:00 3400', '2 19:00 3400', '3 10:00 3100', '3 14:00 3800'],
+    700,
+  ],
+])('%s', async (_title, glances, ascentM) => {
+  expect((await trek(glances)).shown().ascentM).toBeNear(ascentM, 10);
+});
 
-async function firstGlance(altitudeM) {
-  const app = await runApp({ altitudeM });
-  await app.pass({ seconds: 10 });
-  return app;
-}
+test('a big ascent is still High late that evening', async () => {
+  const app = await trek(['1 12:00 500', '2 11:00 3450', '2 23:45 3450']);
 
-const assessed = (ascentM, isAssumed) => ({ ascentM: expect.closeTo(ascentM, -1), isAssumed });
+  expect(app.shown().risk).toBe('high');
+});
 
-describe('the altitude 24 h ago', () => {
-  test('is assumed to be sea level on a fresh install', async () => {
-    expect((await firstGlance(3000)).select(selectAssessment)).toMatchObject(assessed(3000, true));
-  });
+test('a fresh install assumes a night at sea level, and says so', async () => {
+  const app = await trek(['1 14:00 3200']);
 
-  test('is the earlier record when that is nearer in time', async () => {
-    const app = await firstGlance(2000);
-    await glance(app, 10, 2600);
-
-    await glance(app, 16, 3000);
-
-    expect(app.select(selectAssessment)).toMatchObject(assessed(1000, false));
-  });
-
-  test('is the later record when that is nearer in time', async () => {
-    const app = await firstGlance(2000);
-    await glance(app, 10, 2600);
-
-    await glance(app, 22, 3000);
-
-    expect(app.select(selectAssessment)).toMatchObject(assessed(400, false));
-  });
-
-  test.each([
-    [35.9, false],
-    [36.1, true],
-    [40 * 24, true],
-  ])(
-    'after a gap of %d h is the last altitude known, and assumed: %p',
-    async (hours, isAssumed) => {
-      const app = await firstGlance(2000);
-
-      await glance(app, hours, 3000);
-
-      expect(app.select(selectAssessment)).toMatchObject(assessed(1000, isAssumed));
-    },
-  );
-
-  test('is the user’s answer, also after a restart', async () => {
-    const app = await firstGlance(3000);
-    await app.dispatch(answerYesterday(2700));
-
-    await glance(app, 23, 3000);
-
-    expect(app.select(selectAssessment)).toMatchObject(assessed(300, false));
-  });
-
-  test('is the record rather than the answer, once there is one', async () => {
-    const app = await firstGlance(3000);
-    await glance(app, 5, 3000);
-    await app.dispatch(answerYesterday(1000));
-
-    await glance(app, 20, 3200);
-
-    expect(app.select(selectAssessment)).toMatchObject(assessed(200, false));
-  });
-
-  test('ignores records and an answer dated in the future', async () => {
-    const app = await firstGlance(2000);
-    await app.dispatch(answerYesterday(2000));
-
-    await glance(app, -24, 3000);
-
-    expect(app.select(selectAssessment)).toMatchObject({
-      ...assessed(3000, true),
-      knownAscentM: 0,
-    });
+  expect(app.select(selectRiskTexts)).toMatchObject({
+    name: 'High',
+    assumption: 'Assumes a night at sea level.',
   });
 });
 
-describe('having been here yesterday', () => {
-  async function runHere(air) {
-    const app = await runApp({ altitudeM: 3000, ...air });
-    await app.dispatch(answerYesterday(null));
+test('an assumed night that does not raise the level stays out of the one figure for the ascent', async () => {
+  const app = await trek(['1 08:00 2000', '1 14:00 3600']);
+
+  expect(app.select(selectRiskTexts).reason).toBe('Up 1,600 m in 24 h');
+  expect(app.select(selectAscentTile).value).toBe('1,600');
+});
+
+test('the level holds still at the same time of day as yesterday', async () => {
+  const app = await trek(['1 07:00 2800']);
+  await app.pass({ minutes: 5, everyS: 5 });
+  await glance(app, '2 07:02 3450');
+
+  const levels = new Set();
+  for (let step = 0; step < 15; step++) {
+    await app.pass({ seconds: 10, everyS: 5 });
+    levels.add(app.shown().risk);
+  }
+
+  expect([...levels]).toEqual(['moderate']);
+});
+
+describe('after a night here', () => {
+  async function runHere(options) {
+    const app = await runApp({ altitudeM: 3000, seaLevelHpa: 1030, ...options });
+    await app.dispatch(enterLastNight(3000));
     return app;
   }
 
-  test('ascent counts from the lowest point, not each up', async () => {
-    const app = await runHere();
-
-    for (const upM of [0, 200, -300, 250]) {
-      await app.pass({ minutes: 10, everyS: 5, upM, speedMps: 1 });
-    }
-
-    expect(app.shown().ascentM).toBeNear(250, 10);
-  });
-
-  test('a climb in warm air counts in full', async () => {
-    const app = await runHere({ warmerC: 15 });
-    await app.pass({ minutes: 5, everyS: 5 });
-
-    await app.pass({ minutes: 120, everyS: 10, upM: 1000, speedMps: 1 });
-
-    expect(app.shown().ascentM).toBeNear(1000, 5);
-  });
-
-  test('a first calibration after two hours without one is not ascent', async () => {
-    const app = await runHere({ seaLevelHpa: 1035 });
-    await app.pass({ minutes: 120, everyS: 60, fix: null });
-
-    await app.pass({ minutes: 5, everyS: 5 });
-
-    expect(app.shown().ascentM).toBeLessThan(1);
-  });
-
-  test('GPS overruling a settled calibration is not ascent', async () => {
-    const app = await runHere();
-    await app.pass({ minutes: 8, everyS: 5, fix: { altitudeM: 2750 } });
-
-    await app.pass({ minutes: 20, everyS: 5 });
-
-    expect(app.shown()).toMatchObject({
-      altitudeM: expect.closeTo(3000, -1),
-      ascentM: expect.closeTo(0, -1),
-    });
-  });
-
-  test('a known altitude is not ascent', async () => {
-    const app = await runHere();
-    await app.pass({ minutes: 90, everyS: 10 });
-
-    await app.dispatch(setKnownAltitude(3150));
-
-    expect(app.shown().ascentM).toBeLessThan(1);
-  });
-
-  test('GPS taking back over from a known altitude is not ascent', async () => {
-    const app = await runHere();
-    await app.pass({ seconds: 10 });
-    await app.dispatch(setKnownAltitude(2850));
-
-    await app.pass({ minutes: 45, everyS: 5 });
-
-    expect(app.shown().ascentM).toBeLessThan(10);
-  });
-
   test.each([
-    ['typed again', setKnownAltitude(3000)],
-    ['withdrawn', returnToAutomatic()],
-  ])('a mistyped altitude that was %s leaves no ascent next morning', async (_name, mend) => {
-    const app = await runHere();
-    await app.pass({ minutes: 5, everyS: 5 });
-    await app.dispatch(setKnownAltitude(300));
-    await app.pass({ minutes: 3, everyS: 5 });
-    await app.dispatch(mend);
+    ['a first calibration', {}, [{ minutes: 3, fix: null }, { minutes: 3 }]],
+    [
+      'a first calibration that was 275 m low',
+      {},
+      [{ minutes: 2, fix: { altitudeM: 2725 } }, { minutes: 5 }],
+    ],
+    ['a storm', {}, [{ minutes: 5 }, { minutes: 180, everyS: 20, weatherHpa: -9 }]],
+    [
+      'GPS taking over from an uncalibrated barometer',
+      {},
+      [
+        { minutes: 2, fix: null },
+        { minutes: 2, pressureHpa: null },
+      ],
+    ],
+    [
+      'GPS sharpening without a barometer',
+      { barometerAccess: 'missing' },
+      [{ minutes: 2, fix: { altitudeM: 2000, accuracyM: 1500 } }, { minutes: 2 }],
+    ],
+  ])('%s is not ascent', async (_what, phone, stages) => {
+    const app = await runHere(phone);
 
-    await app.relaunch({ hoursLater: 12 });
-    await app.pass({ minutes: 5, everyS: 5 });
+    for (const stage of stages) await app.pass(stage);
 
-    expect(app.shown().ascentM).toBeLessThan(1);
+    expect(app.shown().ascentM).toBeLessThan(15);
   });
+});
 
-  test('a mistyped altitude that is mended hours later is not ascent', async () => {
-    const app = await runHere({ locationAccess: 'refused' });
-    await app.pass({ seconds: 1 });
-    await app.dispatch(setKnownAltitude(300));
-    await app.pass({ minutes: 2 });
+test('a known altitude is not ascent', async () => {
+  const app = await trek(['1 19:00 3000', '2 19:00 3000', '3 07:00 3000']);
 
-    await glance(app, 3, 3000);
-    await app.dispatch(setKnownAltitude(3000));
+  await app.dispatch(setKnownAltitude(3150));
 
-    expect(app.shown().ascentM).toBeLessThan(1);
-  });
+  expect(app.shown().ascentM).toBeLessThan(1);
+});
 
-  test.each([
-    ['vague', { altitudeM: 2000, accuracyM: 1500 }],
-  ])('without a barometer, first fixes that are %s are not ascent', async (_name, fix) => {
-    const app = await runHere({ barometerAccess: 'missing' });
-    await app.pass({ minutes: 2, fix });
+test('a storm between two glances is not ascent', async () => {
+  const app = await trek(['1 19:00 3000', '2 19:00 3000']);
 
-    await app.pass({ minutes: 5 });
+  app.mountain.weatherHpa = -9;
+  await glance(app, '3 07:00 3000');
 
-    expect(app.shown().ascentM).toBeLessThan(10);
-  });
-
-  test('a known altitude without a barometer is not ascent', async () => {
-    const app = await runHere({ barometerAccess: 'missing' });
-    await app.pass({ minutes: 2 });
-
-    await app.dispatch(setKnownAltitude(3150));
-
-    expect(app.shown().ascentM).toBeLessThan(1);
-  });
+  expect(app.shown().ascentM).toBeLessThan(20);
 });

@@ -1,31 +1,41 @@
-import { selectUnits } from '@/features/settings';
 import { Panel } from '@/features/shared/components/panel';
 import { Body, Bullets } from '@/features/shared/components/text';
 import { usePalette } from '@/features/shared/hooks/use-palette';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
-import { selectAssessment } from '../risk-slice';
-import { adviceFor, emergencySigns, MILD_SIGNS } from '../utils/guidance';
+import { selectAdvice } from '../risk-texts';
+import { RED_FLAG_TEXTS } from '../utils/symptom-wording';
+
+const SIGNS_TO_GO_DOWN = [
+  ...Object.values(RED_FLAG_TEXTS),
+  'Any symptom that is severe, or gets worse at rest',
+];
 
 export function Guidance() {
   const { danger, dangerTint } = usePalette();
-  const units = useAppSelector(selectUnits);
-  const level = useAppSelector((state) => selectAssessment(state)?.level);
-  const emergency = emergencySigns(units);
+  const advice = useAppSelector(selectAdvice);
 
   return (
     <>
-      {level && (
-        <Panel title="What to do now">
-          <Bullets items={adviceFor(level, units)} />
+      {advice.length > 0 && (
+        <Panel title="What helps now">
+          <Bullets items={advice} />
         </Panel>
       )}
-      <Panel title={MILD_SIGNS.title}>
-        <Bullets items={MILD_SIGNS.signs} />
-        <Body>{MILD_SIGNS.action}</Body>
+      <Panel
+        title="Signs that mean descend"
+        style={{ backgroundColor: dangerTint, borderColor: danger }}
+      >
+        <Bullets items={SIGNS_TO_GO_DOWN} />
+        <Body>
+          These can kill within hours, whatever the level. Go down together, and call for help.
+        </Body>
       </Panel>
-      <Panel title={emergency.title} style={{ backgroundColor: dangerTint, borderColor: danger }}>
-        <Bullets items={emergency.signs} />
-        <Body>{emergency.action}</Body>
+      <Panel title="Equivalent oxygen">
+        <Body>
+          The air is 20.9% oxygen at any height, but each breath holds less of it as you go up. This
+          figure is the share that would feel the same at sea level. It is not the oxygen in your
+          blood.
+        </Body>
       </Panel>
     </>
   );

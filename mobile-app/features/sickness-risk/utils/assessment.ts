@@ -1,48 +1,85 @@
-import { breathedHeight, type Height, shownAltitudeM } from '@/features/altimeter';
+import { type Height, shownAltitudeM } from '@/features/altimeter';
 import type { Profile } from '@/features/settings';
-import { type Ascent, measureAscent } from './ascent';
-import type { LastDay } from './last-day';
-import { assessRisk, rankOf, type Risk, type RiskLevel } from './risk';
+import { DAY_MS } from '@/features/shared';
+import {
+  ascentFromM,
+  findLowPoints,
+  lowestAssumedNight,
+  type LowPoints,
+  tellingReadings,
+} from './ascent';
+import { tonightsLimitM } from './limit';
+import { isSure, type Night, riseFromM } from './night';
+import { assessRisk, rankOf, type Risk } from './risk';
+import type { Trip } from './trip';
 
-export interface Assessment extends Risk, Ascent {
+/** The past, boiled down so that no sample has to go through all of it. */
+export interface Past {
+  trip: Trip;
+  /** The last 24 h, without the assumed nights and with them. */
+  sureDay: LowPoints;
+  assumedDay: LowPoints;
+  sinceLastNight: LowPoints;
+}
+
+export function summarisePast(readings: Height[], trip: Trip, now: number): Past {
+  const { nights, lastNight } = trip;
+  const dayAgoTs = now - DAY_MS;
+  const ofLastDay = tellingReadings(readings, dayAgoTs);
+
+  // The user's word on last night takes the place of the guess that they started at sea level.
+  const isAnswered = lastNight.basis === 'entered' || lastNight.basis === 'home';
+  const guessedNights = isAnswered ? nights.filter(({ basis }) => basis !== 'unrecorded') : nights;
+  return {
+    trip,
+    sureDay: findLowPoints(ofLastDay, nights.filter(isSure), dayAgoTs),
+    assumedDay: findLowPoints(ofLastDay, guessedNights, dayAgoTs),
+    sinceLastNight: findLowPoints(
+      tellingReadings(readings, lastNight.toTs),
+      [lastNight],
+      lastNight.toTs,
+    ),
+  };
+}
+
+export interface Assessment extends Risk {
   altitudeM: number;
-  errorM: number;
-  /** Whether yesterday's altitude is assumed, and the true one could change the level. */
-  restsOnAssumption: boolean;
-  /** The level that holds without the assumption, and at the low end of the altitude's ±. */
-  sureLevel: RiskLevel;
+  /** The ascent in 24 h that the level goes by. */
+  ascentM: number;
+  /** The same without any assumed night. */
+  sureAscentM: number;
+  /** The assumed night that raises the level, if one does. */
+  assumedNight: Night | null;
+  aboveLastNightM: number;
+  limitM: number;
 }
 
 export function assess(
-  altitude: (Height & { isInCabin: boolean }) | null,
-  lastDay: LastDay,
+  here: Height,
+  past: Past,
   profile: Profile | null,
-): Assessment | null {
-  const here = altitude && breathedHeight(altitude);
-  if (!here) return null;
-
-  const { errorM } = here;
+  hasSymptoms: boolean,
+): Assessment {
   const altitudeM = shownAltitudeM(here);
-  const { ascentM, knownAscentM, descentM, isAssumed } = measureAscent(here, lastDay);
-  // Whole metres, as they are shown: a screen that reads 2,500 m must not say None.
-  const riskAt = (atM: number, upM: number) =>
-    assessRisk(Math.round(atM), Math.round(upM), profile);
-
-  const { level, baseLevel, cause } = riskAt(altitudeM, ascentM);
-  const known = riskAt(altitudeM, knownAscentM).level;
-  const fromSeaLevel = riskAt(altitudeM, altitudeM).level;
-  const atLowEnd = riskAt(altitudeM - errorM, knownAscentM - errorM).level;
-  return {
-    level,
-    baseLevel,
-    cause,
+  const sureAscentM = ascentFromM(past.sureDay, here);
+  const lowestSinceLastNightM = altitudeM - ascentFromM(past.sinceLastNight, here);
+  const sure: Assessment = {
+    ...assessRisk(altitudeM, sureAscentM, profile),
     altitudeM,
-    errorM,
-    ascentM,
-    knownAscentM,
-    descentM,
-    isAssumed,
-    restsOnAssumption: isAssumed && known !== fromSeaLevel,
-    sureLevel: rankOf(atLowEnd) < rankOf(known) ? atLowEnd : known,
+    ascentM: sureAscentM,
+    sureAscentM,
+    assumedNight: null,
+    aboveLastNightM: riseFromM(past.trip.lastNight, here),
+    limitM: tonightsLimitM({ ...past.trip, hereM: altitudeM, lowestSinceLastNightM, hasSymptoms }),
+  };
+
+  const assumedAscentM = ascentFromM(past.assumedDay, here);
+  const assumed = assessRisk(altitudeM, assumedAscentM, profile);
+  if (rankOf(assumed.level) <= rankOf(sure.level)) return sure;
+  return {
+    ...sure,
+    ...assumed,
+    ascentM: assumedAscentM,
+    assumedNight: lowestAssumedNight(past.assumedDay),
   };
 }

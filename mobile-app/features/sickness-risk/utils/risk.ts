@@ -45,7 +45,15 @@ function profileSteps(altitudeM: number, { priorAMS, acclimatizedAltM }: RiskPro
   return Number(priorAMS) - Number(isAcclimatized);
 }
 
-export function assessRisk(altitudeM: number, ascentM: number, profile: RiskProfile | null): Risk {
+export function assessRisk(
+  exactAltitudeM: number,
+  exactAscentM: number,
+  profile: RiskProfile | null,
+): Risk {
+  // Whole metres, as they are shown: a screen that reads 2,500 m must not say None.
+  const altitudeM = Math.round(exactAltitudeM);
+  const ascentM = Math.round(exactAscentM);
+
   const byAltitude = levelByAltitude(altitudeM);
   const byAscent = levelByAscent(altitudeM, ascentM);
   const cause = rankOf(byAscent) > rankOf(byAltitude) ? 'ascent' : 'altitude';

@@ -45,6 +45,7 @@ const CHECKPOINT = `
     'calibration', json(${CALIBRATION_BY_GPS}),
     'gpsTrack', NULL,
     'knownAltitude', json(${KNOWN_ALTITUDE}),
+    'correctedTs', NULL,
     'heightFirstSeen', NULL,
     'cabinSeenTs', json -> '$.cabinSeenTs'
   )

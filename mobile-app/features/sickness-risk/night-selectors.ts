@@ -1,0 +1,71 @@
+import type { RootState } from '@/app/store-types';
+import {
+  breathedHeight,
+  selectReading,
+  selectRecentReadings,
+  selectThisMinute,
+} from '@/features/altimeter';
+import { createAppSelector, isInFuture, MINUTE_MS } from '@/features/shared';
+import { dayOf, WEEK_DAYS } from './utils/day';
+import type { RecordedNight } from './utils/night';
+import { tripUpTo } from './utils/trip';
+import { workOutNights } from './utils/work-out-nights';
+
+export const selectToday = createAppSelector([selectThisMinute], dayOf);
+
+const selectRecordedNights = (state: RootState) => state.risk.recordedNights;
+
+export const selectEntries = createAppSelector(
+  [(state) => state.risk.entries, selectThisMinute],
+  (entries, minute) =>
+    entries.filter(({ enteredTs }) => !isInFuture(enteredTs, minute + MINUTE_MS)),
+);
+
+export const selectRecentHeights = createAppSelector([selectRecentReadings], (readings) =>
+  readings.map(breathedHeight).filter((height) => height !== null),
+);
+
+const selectDayOfLastReading = createAppSelector([selectRecentHeights], (heights) => {
+  const last = heights.at(-1);
+  return last ? dayOf(last.ts) : null;
+});
+
+const NO_NIGHTS: RecordedNight[] = [];
+
+/** The nights since the last stored reading. They count at once, and are stored with the next one. */
+export const selectNewNights = createAppSelector(
+  [
+    selectDayOfLastReading,
+    selectToday,
+    selectRecentHeights,
+    selectReading,
+    selectRecordedNights,
+    selectEntries,
+  ],
+  (lastDay, today, heights, reading, recorded, entries) => {
+    if (lastDay === null || lastDay >= today) return NO_NIGHTS;
+
+    const here = reading && breathedHeight(reading);
+    const readings = here ? [...heights, here] : heights;
+    return workOutNights(lastDay, today, { readings, recorded, entries });
+  },
+);
+
+const selectAllRecorded = createAppSelector(
+  [selectRecordedNights, selectNewNights],
+  (stored, fresh) => [...stored, ...fresh],
+);
+
+export const selectTrip = createAppSelector(
+  [selectToday, selectAllRecorded, selectEntries],
+  tripUpTo,
+);
+
+/** The highest reading of the 7 days before today, or -Infinity if they have none. */
+export const selectLastWeeksHighM = createAppSelector(
+  [selectAllRecorded, selectToday],
+  (nights, today) => {
+    const ofLastWeek = nights.filter(({ day }) => day < today && day >= today - WEEK_DAYS);
+    return Math.max(...ofLastWeek.map(({ dayHighM }) => dayHighM ?? -Infinity));
+  },
+);

@@ -1,0 +1,35 @@
+import { breathedHeight, selectHeight, selectThisMinute } from '@/features/altimeter';
+import { selectActiveProfile } from '@/features/settings';
+import { createAppSelector, isInFuture, MINUTE_MS } from '@/features/shared';
+import { selectRecentHeights, selectTrip } from './night-selectors';
+import { assess, summarisePast } from './utils/assessment';
+import { situationOf } from './utils/situation';
+import { judgeChecks, standingCheck } from './utils/symptoms';
+
+export const selectChecks = createAppSelector(
+  [(state) => state.risk.checks, selectThisMinute],
+  (checks, minute) => judgeChecks(checks.filter(({ ts }) => !isInFuture(ts, minute + MINUTE_MS))),
+);
+
+export const selectStandingCheck = createAppSelector(
+  [selectChecks, selectTrip],
+  (checks, { nights }) => standingCheck(checks, nights),
+);
+
+const selectPast = createAppSelector(
+  [selectRecentHeights, selectTrip, selectThisMinute],
+  summarisePast,
+);
+
+export const selectAssessment = createAppSelector(
+  [selectHeight, selectPast, selectActiveProfile, selectStandingCheck],
+  (height, past, profile, check) => {
+    const here = height && breathedHeight(height);
+    return here && assess(here, past, profile, check !== null);
+  },
+);
+
+export const selectSituation = createAppSelector(
+  [selectAssessment, selectTrip, selectThisMinute],
+  (assessment, trip, minute) => assessment && situationOf(assessment, trip, minute),
+);

@@ -1,0 +1,29 @@
+import { nanoid } from '@reduxjs/toolkit';
+import type { AppThunk } from '@/app/store-types';
+import { selectAltitude } from '@/features/altimeter';
+import { load, save, selectNow } from '@/features/shared';
+import { allChecks, deleteCheckById, insertCheck } from '../repositories/symptom-repository';
+import { checkDeleted, checksAdded } from '../risk-slice';
+import type { Answers } from '../utils/symptoms';
+
+/** The check counts at once, whatever storage does. Resolves to whether it was stored. */
+export const checkSymptoms =
+  (answers: Answers): AppThunk<Promise<boolean>> =>
+  (dispatch, getState) => {
+    const altitude = selectAltitude(getState());
+    const altitudeM = altitude?.isLive ? altitude.altitudeM : null;
+    const check = { ...answers, id: nanoid(), ts: selectNow(getState()), altitudeM };
+    dispatch(checksAdded([check]));
+    return dispatch(save(insertCheck(check)));
+  };
+
+export const deleteCheck =
+  (id: string): AppThunk<Promise<boolean>> =>
+  (dispatch) => {
+    dispatch(checkDeleted(id));
+    return dispatch(save(deleteCheckById(id)));
+  };
+
+export const restoreChecks = (): AppThunk<Promise<void>> => async (dispatch) => {
+  dispatch(checksAdded(await dispatch(load(allChecks))));
+};

@@ -1,0 +1,65 @@
+import type { Assessment } from './assessment';
+import { timeOn, WEEK_DAYS } from './day';
+import { isRestDue, NIGHTLY_STEP_M, wasTooHigh } from './limit';
+import { isOver, isSure, SLACK_M } from './night';
+import { LOW_FROM_M } from './risk';
+import type { Trip } from './trip';
+
+/** What matters most now, symptoms aside. It picks the leading sentence and the advice. */
+export type Situation =
+  | 'lowGround'
+  | 'farAboveLimit'
+  | 'aboveLimit'
+  | 'aboveLimitLate'
+  | 'lastNightUnsure'
+  | 'goingDown'
+  | 'cameUpFast'
+  | 'mayHaveComeUpFast'
+  | 'settled'
+  | 'restDue'
+  | 'atLimit'
+  | 'withinLimit';
+
+const WELL_BELOW_M = 500;
+
+/** Guidelines rate a first night up to here a moderate risk, and a higher one high. */
+const HIGHEST_FIRST_NIGHT_M = 3500;
+
+/** From then on, whoever is still high may well be staying for the night. */
+const LATE_HOUR = 15;
+
+/** Huts are where they are, and one rest day makes up for one step too many. */
+function canRestMakeUp({ altitudeM, limitM }: Assessment, { lastNight }: Trip): boolean {
+  if (wasTooHigh(lastNight)) return false;
+  return altitudeM <= HIGHEST_FIRST_NIGHT_M || !isOver(altitudeM, limitM + NIGHTLY_STEP_M);
+}
+
+/** Whether the nights were too high only by the guess that the trip began at sea level. */
+const isStartUnknown = ({ nights }: Trip) =>
+  nights.findLast((night) => !wasTooHigh(night))?.basis === 'unrecorded';
+
+const hasSleptHereForAWeek = (altitudeM: number, { nights }: Trip) =>
+  nights
+    .slice(-WEEK_DAYS)
+    .every((night) => isSure(night) && Math.abs(night.altitudeM - altitudeM) <= SLACK_M);
+
+export function situationOf(assessment: Assessment, trip: Trip, now: number): Situation {
+  const { altitudeM, limitM, aboveLastNightM } = assessment;
+  const { lastNight } = trip;
+  const isWellBelowLastNight = aboveLastNightM < -WELL_BELOW_M;
+
+  if (Math.round(altitudeM) < LOW_FROM_M) {
+    const hasSleptHigh = isSure(lastNight) && lastNight.altitudeM >= LOW_FROM_M;
+    return hasSleptHigh && isWellBelowLastNight ? 'goingDown' : 'lowGround';
+  }
+  if (isOver(altitudeM, limitM) && lastNight.basis !== 'unrecorded') {
+    if (!canRestMakeUp(assessment, trip)) return 'farAboveLimit';
+    return now < timeOn(lastNight.day + 1, LATE_HOUR) ? 'aboveLimit' : 'aboveLimitLate';
+  }
+  if (!isSure(lastNight)) return 'lastNightUnsure';
+  if (isWellBelowLastNight) return 'goingDown';
+  if (hasSleptHereForAWeek(altitudeM, trip)) return 'settled';
+  if (wasTooHigh(lastNight)) return isStartUnknown(trip) ? 'mayHaveComeUpFast' : 'cameUpFast';
+  if (isRestDue(trip.nights)) return 'restDue';
+  return altitudeM >= limitM ? 'atLimit' : 'withinLimit';
+}
