@@ -26,6 +26,16 @@ const noRelativeIndex = {
   message: "Import a feature's index as '@/features/name'.",
 };
 
+const SECOND_TAP = 'Use Touchable or a shared control, which ignore a second tap.';
+const noBareControls = [
+  { name: 'react-native', importNames: ['Pressable'], message: SECOND_TAP },
+  {
+    name: 'react-native-paper',
+    importNames: ['Button', 'Chip', 'IconButton', 'TouchableRipple'],
+    message: SECOND_TAP,
+  },
+];
+
 /** Where two blocks set the same rule for a file, the later one replaces the earlier. */
 export const boundaries = [
   {
@@ -47,6 +57,17 @@ export const boundaries = [
     files: VIEWS,
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns: viewLibrariesOnly }] },
+  },
+  {
+    files: VIEWS,
+    ignores: [
+      ...TESTS,
+      `${APP}/features/shared/components/**`,
+      `${APP}/app/navigation/main-tabs.tsx`,
+    ],
+    rules: {
+      'no-restricted-imports': ['error', { paths: noBareControls, patterns: viewLibrariesOnly }],
+    },
   },
   {
     files: [`${APP}/features/*/utils/**`],

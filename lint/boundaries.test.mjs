@@ -95,3 +95,10 @@ allows(
   RULE,
   "import { HOUR_MS, sqlBoolean } from '@/features/shared';",
 );
+
+refuses(
+  'a feature cannot use a control that takes a second tap',
+  COMPONENT,
+  "import { Button } from 'react-native-paper';",
+  /second tap/,
+);
