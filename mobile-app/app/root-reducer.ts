@@ -10,9 +10,11 @@ import { runtimeSlice } from '@/features/shared';
 import { riskSlice } from '@/features/sickness-risk';
 import { contactsSlice } from '@/features/sos';
 import { weatherSlice } from '@/features/weather';
+import { restoringSlice } from './restoring-slice';
 
 export const rootReducer = combineSlices(
   runtimeSlice,
+  restoringSlice,
   entitlementSlice,
   settingsSlice,
   profileSlice,

@@ -12,7 +12,7 @@ export const settle = (work) =>
     await pendingWork();
   });
 
-async function show(app) {
+export async function show(app) {
   render(<HypsoApp store={app.store} />);
   await settle();
 }

@@ -3,6 +3,7 @@ import { verifyEntitlement } from '@/features/pro';
 import {
   becameReady,
   cameToFront,
+  faultFound,
   leftFront,
   localeRead,
   selectIsInFront,
@@ -10,8 +11,11 @@ import {
 } from '@/features/shared';
 import { refreshWeatherIfNeeded } from '@/features/weather';
 import type { AppStore, AppThunk } from '../store-types';
+import { restoreEverything } from './restore';
 import { startTicking, stopSensors, syncSensors } from './sensors';
-import { deleteOldRecords, restoreEverything, storeReading } from './storage';
+import { pruneRecord, storeReading } from './storage';
+
+const LONGEST_WAIT_FOR_STORAGE_S = 2;
 
 const comeToFront =
   (): AppThunk<Promise<void>> =>
@@ -35,12 +39,30 @@ const catchUpOnline = (): AppThunk => (dispatch, getState) => {
   void dispatch(verifyEntitlement());
 };
 
+/** Resolves once the user has waited long enough. With no screen, nobody is waiting. */
+const runOutOfPatience =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { clock, lifecycle }) =>
+    new Promise((resolve) => {
+      let waitedS = 0;
+      clock.startTicking(() => {
+        if (lifecycle.isInFront()) waitedS += 1;
+        if (waitedS < LONGEST_WAIT_FOR_STORAGE_S) return;
+        dispatch(faultFound('storageSilent'));
+        resolve();
+      });
+    });
+
 export const launch =
   (subscribe: AppStore['subscribe']): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { build, clock, lifecycle, network, system }) => {
     dispatch(timePassed(clock.now()));
     dispatch(localeRead(system.getLocale()));
-    await dispatch(restoreEverything(subscribe));
+
+    // Live readings and SOS must not depend on storage.
+    const restored = dispatch(restoreEverything(subscribe));
+    await Promise.race([restored, dispatch(runOutOfPatience())]);
+    clock.stopTicking();
     dispatch(becameReady(build));
 
     lifecycle.onChange((isInFront) => void dispatch(isInFront ? comeToFront() : leaveFront()));
@@ -48,5 +70,6 @@ export const launch =
 
     // A hike's fixes can launch the app with no screen.
     await dispatch(lifecycle.isInFront() ? comeToFront() : syncSensors());
-    void dispatch(deleteOldRecords());
+    await restored;
+    void dispatch(pruneRecord());
   };

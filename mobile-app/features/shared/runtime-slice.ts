@@ -2,15 +2,23 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Build, Locale } from './device';
 
 /** Something outside the app has failed. The app carries on, and tells the user. */
-export type Fault = 'saving' | 'loading' | 'gps' | 'barometer' | 'backgroundGps';
+export type Fault =
+  | 'saving'
+  | 'loading'
+  | 'storageFull'
+  | 'storageDamaged'
+  | 'storageSilent'
+  | 'gps'
+  | 'barometer'
+  | 'backgroundGps';
 
 interface RuntimeState {
   /** The time of the latest sample or tick. Selectors take ages from it. */
   now: number;
   /** When the app came to the front, or null while it is behind. */
   frontSinceTs: number | null;
-  /** When a reading was last stored, or null if none has been since coming to the front. */
-  lastStoredTs: number | null;
+  /** When a reading last fell due, or null if none has since coming to the front. */
+  lastDueTs: number | null;
   isReady: boolean;
   locale: Locale;
   /** Hermes keeps to this zone until the app restarts, whatever the phone changes to. */
@@ -22,7 +30,7 @@ interface RuntimeState {
 const initialState: RuntimeState = {
   now: 0,
   frontSinceTs: null,
-  lastStoredTs: null,
+  lastDueTs: null,
   isReady: false,
   // These three are read from the phone before anything is shown.
   locale: {
@@ -53,13 +61,13 @@ export const runtimeSlice = createSlice({
     cameToFront(state, { payload: now }: PayloadAction<number>) {
       state.now = now;
       state.frontSinceTs = now;
-      state.lastStoredTs = null;
+      state.lastDueTs = null;
     },
     leftFront(state) {
       state.frontSinceTs = null;
     },
-    stateStored(state) {
-      state.lastStoredTs = state.now;
+    readingFellDue(state) {
+      state.lastDueTs = state.now;
     },
     localeRead(state, { payload }: PayloadAction<Locale>) {
       state.locale = payload;
@@ -82,7 +90,7 @@ export const runtimeSlice = createSlice({
     selectNow: (state) => state.now,
     selectFrontSinceTs: (state) => state.frontSinceTs,
     selectIsInFront: (state) => state.frontSinceTs !== null,
-    selectLastStoredTs: (state) => state.lastStoredTs,
+    selectLastDueTs: (state) => state.lastDueTs,
     selectIsReady: (state) => state.isReady,
     selectLocale: (state) => state.locale,
     selectHasTimeZoneChanged: (state) => state.locale.timeZone !== state.launchTimeZone,
@@ -95,7 +103,7 @@ export const {
   timePassed,
   cameToFront,
   leftFront,
-  stateStored,
+  readingFellDue,
   localeRead,
   becameReady,
   faultFound,
@@ -106,7 +114,7 @@ export const {
   selectNow,
   selectFrontSinceTs,
   selectIsInFront,
-  selectLastStoredTs,
+  selectLastDueTs,
   selectIsReady,
   selectLocale,
   selectHasTimeZoneChanged,

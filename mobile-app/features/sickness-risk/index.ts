@@ -5,7 +5,6 @@ export { deleteChecksBefore } from './repositories/symptom-repository';
 export { selectAssessment, selectChecks } from './risk-selectors';
 export { riskSlice, savedRisk } from './risk-slice';
 export { selectDaySoFarText } from './risk-texts';
-export * from './services/format-1-nights';
 export * from './services/night-service';
 export { checkSymptoms, restoreChecks } from './services/symptom-service';
 export { isSure } from './utils/night';

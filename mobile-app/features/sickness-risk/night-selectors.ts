@@ -9,7 +9,7 @@ import { createAppSelector, isInFuture, MINUTE_MS } from '@/features/shared';
 import { dayOf, WEEK_DAYS } from './utils/day';
 import type { RecordedNight } from './utils/night';
 import { tripUpTo } from './utils/trip';
-import { workOutNights } from './utils/work-out-nights';
+import { firstOpenDay, workOutNights } from './utils/work-out-nights';
 
 export const selectToday = createAppSelector([selectThisMinute], dayOf);
 
@@ -25,29 +25,29 @@ export const selectRecentHeights = createAppSelector([selectRecentReadings], (re
   readings.map(breathedHeight).filter((height) => height !== null),
 );
 
-const selectDayOfLastReading = createAppSelector([selectRecentHeights], (heights) => {
-  const last = heights.at(-1);
-  return last ? dayOf(last.ts) : null;
-});
+const selectFirstOpenDay = createAppSelector(
+  [selectRecentHeights, selectRecordedNights],
+  firstOpenDay,
+);
 
 const NO_NIGHTS: RecordedNight[] = [];
 
 /** The nights since the last stored reading. They count at once, and are stored with the next one. */
 export const selectNewNights = createAppSelector(
   [
-    selectDayOfLastReading,
+    selectFirstOpenDay,
     selectToday,
     selectRecentHeights,
     selectReading,
     selectRecordedNights,
     selectEntries,
   ],
-  (lastDay, today, heights, reading, recorded, entries) => {
-    if (lastDay === null || lastDay >= today) return NO_NIGHTS;
+  (firstDay, today, heights, reading, recorded, entries) => {
+    if (firstDay === null || firstDay >= today) return NO_NIGHTS;
 
     const here = reading && breathedHeight(reading);
     const readings = here ? [...heights, here] : heights;
-    return workOutNights(lastDay, today, { readings, recorded, entries });
+    return workOutNights(firstDay, today, { readings, recorded, entries });
   },
 );
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { openSqlDriver } from '@/dev/headless/sql-driver';
-import { go, openApp, press, reopen, settle, wait } from '../rendered-app';
-import { damagedFile, fillDisk } from './broken-storage';
+import { go, openApp, press, reopen, settle, show, wait } from '../rendered-app';
+import { damagedFile, fillDisk, stallStorage } from './broken-storage';
 
 const FAULTS = [
   {
     name: 'a full disk',
-    told: 'Hypso cannot save',
+    told: 'The phone’s storage is full',
     async cause(app) {
       await fillDisk(app);
       await settle(() => app.pass({ minutes: 90, everyS: 60 }));
@@ -14,10 +14,23 @@ const FAULTS = [
   },
   {
     name: 'a damaged database',
-    told: 'Some saved data could not be read',
+    told: 'Hypso’s saved data is damaged',
     async cause(app) {
       app.phone.sql = openSqlDriver(damagedFile());
       await reopen(app);
+    },
+  },
+  {
+    name: 'a database that never answers',
+    told: 'Saved data is not answering',
+    async cause(app) {
+      screen.unmount();
+      stallStorage(app);
+      void app.relaunch();
+      await settle();
+      await app.pass({ seconds: 2 });
+      await app.pass({ seconds: 15 });
+      await show(app);
     },
   },
   {

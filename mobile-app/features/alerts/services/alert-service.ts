@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '@/app/store-types';
-import { attempt, load, save, selectNow } from '@/features/shared';
+import { attempt, read, save, selectNow } from '@/features/shared';
 import {
   alertChanged,
   type AlertRules,
@@ -105,6 +105,6 @@ export const watchAlerts =
 
 export const restoreAlerts = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const now = selectNow(getState());
-  const alerts = await dispatch(load(alertsBetween(now - LONGEST_SPELL_MS, now)));
+  const alerts = await dispatch(read(alertsBetween(now - LONGEST_SPELL_MS, now)));
   for (const alert of alerts) dispatch(alertChanged(alert));
 };

@@ -1,4 +1,5 @@
-import { insert, type Query, type Statement } from '@/features/shared';
+import { z } from 'zod';
+import { DAY_MS, insert, type Query, type Statement } from '@/features/shared';
 import { type Reading, readingSchema } from '../utils/reading';
 
 export const insertReading = (reading: Reading, hikeId: string | null) =>
@@ -31,4 +32,20 @@ export const lastReadingBefore = (ts: number): Query<Reading> => ({
   sql: 'SELECT * FROM readings WHERE ts < ? ORDER BY ts DESC LIMIT 1',
   params: [ts],
   row: readingSchema,
+});
+
+/**
+ * Where the newest `count` UTC days that hold a reading begin. There is no row if there are fewer.
+ * It hops from day to day along the index, so it does not read the readings in between.
+ */
+export const startOfNewestDays = (count: number, now: number): Query<number> => ({
+  sql: `WITH RECURSIVE days (count, startTs) AS (
+          SELECT 0, ?
+          UNION ALL
+          SELECT count + 1, (SELECT MAX(ts) FROM readings WHERE ts < startTs) / ${DAY_MS} * ${DAY_MS}
+          FROM days WHERE count < ?
+        )
+        SELECT startTs FROM days WHERE count = ? AND startTs IS NOT NULL`,
+  params: [now + 1, count, count],
+  row: z.object({ startTs: z.number() }).transform(({ startTs }) => startTs),
 });

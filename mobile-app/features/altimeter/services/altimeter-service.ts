@@ -1,6 +1,6 @@
 import type { AppThunk, RootState } from '@/app/store-types';
 import type { SeaLevelFix } from '@/features/position';
-import { load } from '@/features/shared';
+import { read } from '@/features/shared';
 import { selectAltimeter } from '../altimeter-selectors';
 import { altimeterChanged } from '../altimeter-slice';
 import { altimeterCheckpoint } from '../repositories/altimeter-checkpoint';
@@ -22,7 +22,12 @@ export const measureFix =
 export const writeAltimeter = (state: RootState) =>
   altimeterCheckpoint.write(selectAltimeter(state));
 
-export const restoreAltimeter = (): AppThunk<Promise<void>> => async (dispatch) => {
-  const [stored] = await dispatch(load(altimeterCheckpoint.query));
-  if (stored) dispatch(altimeterChanged(stored));
+export const restoreAltimeter = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const [stored] = await dispatch(read(altimeterCheckpoint.query));
+  if (!stored) return;
+
+  const learnedSinceLaunch = Object.entries(selectAltimeter(getState())).filter(
+    ([, value]) => value !== null,
+  );
+  dispatch(altimeterChanged({ ...stored, ...Object.fromEntries(learnedSinceLaunch) }));
 };

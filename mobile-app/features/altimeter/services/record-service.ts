@@ -1,5 +1,5 @@
 import type { AppThunk } from '@/app/store-types';
-import { DAY_MS, load, MINUTE_MS, selectNow, type Statement } from '@/features/shared';
+import { DAY_MS, load, MINUTE_MS, read, selectNow, type Statement } from '@/features/shared';
 import { recentReadingsChanged } from '../altimeter-slice';
 import {
   insertReading,
@@ -27,11 +27,11 @@ export const loadReadings =
 
 /** Gives the store the readings that it held when the app last ran. */
 export const restoreRecentReadings = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const [newest] = await dispatch(load(lastReadingBefore(selectNow(getState()) + MINUTE_MS)));
+  const [newest] = await dispatch(read(lastReadingBefore(selectNow(getState()) + MINUTE_MS)));
   if (!newest) return;
 
   const fromTs = newest.ts - DAY_MS;
-  const before = await dispatch(load(lastReadingBefore(fromTs)));
-  const lastDay = await dispatch(load(readingsBetween(fromTs, newest.ts, MINUTE_MS)));
+  const before = await dispatch(read(lastReadingBefore(fromTs)));
+  const lastDay = await dispatch(read(readingsBetween(fromTs, newest.ts, MINUTE_MS)));
   dispatch(recentReadingsChanged([...before, ...lastDay]));
 };

@@ -4,8 +4,21 @@ import { Notice } from './notice';
 
 const TEXTS: Record<Fault, { title: string; message: string }> = {
   saving: {
-    title: 'Hypso cannot save',
-    message: 'The phone’s storage may be full or damaged. Live readings and SOS still work.',
+    title: 'Hypso could not save',
+    message: 'It keeps trying. Live readings and SOS still work.',
+  },
+  storageFull: {
+    title: 'The phone’s storage is full',
+    message: 'Free some, so that Hypso can save again. Live readings and SOS still work.',
+  },
+  storageDamaged: {
+    title: 'Hypso’s saved data is damaged',
+    message:
+      'Live readings and SOS still work, but hikes and nights may not be saved. Reinstall Hypso once you are safely down. That deletes its data.',
+  },
+  storageSilent: {
+    title: 'Saved data is not answering',
+    message: 'Live readings and SOS still work. If this stays, close Hypso and open it again.',
   },
   loading: {
     title: 'Some saved data could not be read',

@@ -14,7 +14,7 @@ export function showToast(message: string) {
 
 /** Says so if a change could not be stored. */
 export function toastIfUnsaved(isSaved: boolean) {
-  if (!isSaved) showToast('That could not be saved. The phone’s storage may be full.');
+  if (!isSaved) showToast('That could not be saved. The dashboard says why.');
 }
 
 export function ToastHost() {

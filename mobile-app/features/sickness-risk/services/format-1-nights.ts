@@ -4,7 +4,7 @@
 import { z } from 'zod';
 import type { AppThunk } from '@/app/store-types';
 import { breathedHeight, type Height, loadReadings, shownAltitudeM } from '@/features/altimeter';
-import { DAY_MS, defineCheckpoint, jsonText, load, MINUTE_MS, save } from '@/features/shared';
+import { DAY_MS, defineCheckpoint, jsonText, read, MINUTE_MS, save } from '@/features/shared';
 import { selectEntries } from '../night-selectors';
 import { writeNight } from '../repositories/night-repository';
 import { nightEntered, nightsRecorded } from '../risk-slice';
@@ -33,7 +33,7 @@ function entryOf(json: string | null, readings: Height[]): NightEntry | null {
 export const migrateToNights =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { keyValue }) => {
-    const [isNeeded] = await dispatch(load(lacksNights.query));
+    const [isNeeded] = await dispatch(read(lacksNights.query));
     if (!isNeeded) return;
 
     const stored = await dispatch(loadReadings(TRIP_NIGHTS * DAY_MS, 10 * MINUTE_MS));

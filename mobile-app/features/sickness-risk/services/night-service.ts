@@ -1,9 +1,10 @@
 import type { AppThunk } from '@/app/store-types';
-import { load, selectNow, type Statement } from '@/features/shared';
+import { read, selectNow, type Statement } from '@/features/shared';
 import { selectNewNights, selectToday } from '../night-selectors';
 import { allNights, writeNight } from '../repositories/night-repository';
 import { nightEntered, nightsRecorded } from '../risk-slice';
 import type { NightEntry } from '../utils/night';
+import { migrateToNights } from './format-1-nights';
 
 /** Call it just before a reading is recorded. It returns the statements that store the nights since the last. */
 export const recordNewNights = (): AppThunk<Statement[]> => (dispatch, getState) => {
@@ -24,5 +25,6 @@ export const enterLastNight =
     dispatch(enterNight({ day: selectToday(getState()) - 1, altitudeM, isHome: false }));
 
 export const restoreNights = (): AppThunk<Promise<void>> => async (dispatch) => {
-  dispatch(nightsRecorded(await dispatch(load(allNights))));
+  dispatch(nightsRecorded(await dispatch(read(allNights))));
+  await dispatch(migrateToNights());
 };

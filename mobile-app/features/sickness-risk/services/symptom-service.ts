@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AppThunk } from '@/app/store-types';
 import { selectAltitude } from '@/features/altimeter';
-import { load, save, selectNow } from '@/features/shared';
+import { read, save, selectNow } from '@/features/shared';
 import { allChecks, deleteCheckById, insertCheck } from '../repositories/symptom-repository';
 import { checkDeleted, checksAdded } from '../risk-slice';
 import type { Answers } from '../utils/symptoms';
@@ -25,5 +25,5 @@ export const deleteCheck =
   };
 
 export const restoreChecks = (): AppThunk<Promise<void>> => async (dispatch) => {
-  dispatch(checksAdded(await dispatch(load(allChecks))));
+  dispatch(checksAdded(await dispatch(read(allChecks))));
 };

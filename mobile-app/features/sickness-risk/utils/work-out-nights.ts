@@ -68,6 +68,20 @@ function workOutNight(day: number, readings: Height[], nightBefore: Night): Reco
   };
 }
 
+/**
+ * The first day whose night is still to be worked out. That is the newest reading's, unless the night
+ * before it was missed because the reading came late or storage failed.
+ */
+export function firstOpenDay(readings: Height[], recorded: RecordedNight[]): number | null {
+  const oldest = readings[0];
+  const newest = readings.at(-1);
+  if (!oldest || !newest) return null;
+
+  const day = dayOf(newest.ts);
+  const isMissed = oldest.ts < timeOn(day, 0) && !recorded.some((night) => night.day === day - 1);
+  return isMissed ? day - 1 : day;
+}
+
 interface Evidence {
   /** Oldest first. */
   readings: Height[];

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AppThunk } from '@/app/store-types';
-import { load, saveThen, selectNow } from '@/features/shared';
+import { read, saveThen, selectNow } from '@/features/shared';
 import {
   allComfortEntries,
   deleteComfortEntry,
@@ -10,7 +10,7 @@ import type { ComfortEntry } from '../utils/comfort';
 import { comfortEntriesLoaded } from '../weather-slice';
 
 export const restoreComfortLog = (): AppThunk<Promise<void>> => async (dispatch) => {
-  dispatch(comfortEntriesLoaded(await dispatch(load(allComfortEntries))));
+  dispatch(comfortEntriesLoaded(await dispatch(read(allComfortEntries))));
 };
 
 export const logComfort =
