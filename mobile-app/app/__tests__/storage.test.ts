@@ -14,6 +14,15 @@ test('a reading is stored soon after opening, then once a minute, and on leaving
   expect(await storedSeconds(app)).toEqual([5, 65, 125, 140]);
 });
 
+test('a glance’s first good fix is stored, even if it comes after the first reading', async () => {
+  const app = await runApp();
+  await app.pass({ seconds: 8, fix: null });
+
+  await app.pass({ seconds: 12 });
+
+  expect(await storedSeconds(app)).toEqual([5, 9]);
+});
+
 test('a hike stores a reading every 5 s', async () => {
   expect(await storedSeconds(await hike([{ seconds: 17, everyS: 1 }]))).toEqual([1, 6, 11, 16]);
 });

@@ -1,16 +1,16 @@
 import { deleteAlertsBefore } from '@/features/alerts';
 import {
   deleteLooseReadingsBefore,
+  findStartOfNewestDays,
   recordReading,
   selectReading,
-  startOfNewestDays,
+  selectRecentReadings,
   writeAltimeter,
 } from '@/features/altimeter';
 import { selectHike, selectIsRecording, writeHike } from '@/features/hiking';
 import { writeLastFix } from '@/features/position';
 import {
   isRecent,
-  load,
   MINUTE_MS,
   readingFellDue,
   save,
@@ -36,9 +36,15 @@ function isReadingDue(state: RootState): boolean {
   const lastTs = selectLastDueTs(state);
   // A hike's totals grow even while there is no altitude.
   if (selectIsRecording(state)) return !isRecent(lastTs, now, HIKE_READING_INTERVAL_MS);
-  if (!selectReading(state)) return false;
+
+  const reading = selectReading(state);
+  if (!reading) return false;
   if (lastTs === null) return !isRecent(selectFrontSinceTs(state), now, FIRST_READING_MS);
-  return !isRecent(lastTs, now, READING_INTERVAL_MS);
+
+  // Pressures can be compared only at a known spot, and a glance may be over before the minute is.
+  const isFirstGoodFix =
+    reading.hasGoodFix && selectRecentReadings(state).at(-1)?.hasGoodFix === false;
+  return isFirstGoodFix || !isRecent(lastTs, now, READING_INTERVAL_MS);
 }
 
 /** One transaction holds the reading and all that is needed to carry on from it after a kill. */
@@ -69,9 +75,9 @@ export const storeReadingIfDue = (): AppThunk<Promise<void>> => async (dispatch,
 };
 
 /** Counts only days that hold a reading, so neither months away nor a wrong clock empties the record. */
-export const pruneRecord = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const [keepFromTs] = await dispatch(load(startOfNewestDays(KEPT_DAYS, selectNow(getState()))));
-  if (keepFromTs === undefined) return;
+export const pruneRecord = (): AppThunk<Promise<void>> => async (dispatch) => {
+  const keepFromTs = await dispatch(findStartOfNewestDays(KEPT_DAYS));
+  if (keepFromTs === null) return;
 
   await dispatch(
     save(

@@ -2,7 +2,7 @@ export * from './altimeter-selectors';
 export { altimeterSlice, barometerAccessRead } from './altimeter-slice';
 export * from './altimeter-texts';
 export { selectGpsTile, selectReferenceTile } from './calibration-selectors';
-export { deleteLooseReadingsBefore, startOfNewestDays } from './repositories/reading-repository';
+export { deleteLooseReadingsBefore } from './repositories/reading-repository';
 export * from './services/altimeter-service';
 export * from './services/known-altitude-service';
 export * from './services/record-service';

@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { DAY_MS, insert, type Query, type Statement } from '@/features/shared';
+import { insert, type Query, type Statement } from '@/features/shared';
 import { type Reading, readingSchema } from '../utils/reading';
 
 export const insertReading = (reading: Reading, hikeId: string | null) =>
@@ -17,14 +16,31 @@ export const deleteLooseReadingsBefore = (ts: number): Statement => ({
   params: [ts],
 });
 
-/** The last reading of each step. With `MAX`, SQLite takes the other columns from that same row. */
-export const readingsBetween = (fromTs: number, toTs: number, stepMs: number): Query<Reading> => ({
-  sql: `SELECT * FROM readings WHERE id IN (
-          SELECT id FROM (
-            SELECT id, MAX(ts) FROM readings WHERE ts BETWEEN ? AND ? GROUP BY CAST(ts / ? AS INTEGER)
+const NO_LIMIT = -1;
+
+/**
+ * The last reading of each step, oldest first, or of the newest `most` steps that have one. It hops
+ * back from step to step along the index, so it never reads the readings in between.
+ */
+export const readingsBetween = (
+  fromTs: number,
+  toTs: number,
+  stepMs: number,
+  most = NO_LIMIT,
+): Query<Reading> => ({
+  sql: `WITH RECURSIVE picked (id) AS (
+          SELECT (SELECT id FROM readings WHERE ts BETWEEN ?1 AND ?2 ORDER BY ts DESC LIMIT 1)
+          UNION ALL
+          SELECT (
+            SELECT id FROM readings
+            WHERE ts >= ?1 AND ts < later.ts - later.ts % ?3
+            ORDER BY ts DESC LIMIT 1
           )
-        ) ORDER BY ts`,
-  params: [fromTs, toTs, stepMs],
+          FROM picked JOIN readings AS later USING (id)
+          LIMIT ?4
+        )
+        SELECT readings.* FROM picked CROSS JOIN readings USING (id) ORDER BY ts`,
+  params: [fromTs, toTs, stepMs, most],
   row: readingSchema,
 });
 
@@ -32,20 +48,4 @@ export const lastReadingBefore = (ts: number): Query<Reading> => ({
   sql: 'SELECT * FROM readings WHERE ts < ? ORDER BY ts DESC LIMIT 1',
   params: [ts],
   row: readingSchema,
-});
-
-/**
- * Where the newest `count` UTC days that hold a reading begin. There is no row if there are fewer.
- * It hops from day to day along the index, so it does not read the readings in between.
- */
-export const startOfNewestDays = (count: number, now: number): Query<number> => ({
-  sql: `WITH RECURSIVE days (count, startTs) AS (
-          SELECT 0, ?
-          UNION ALL
-          SELECT count + 1, (SELECT MAX(ts) FROM readings WHERE ts < startTs) / ${DAY_MS} * ${DAY_MS}
-          FROM days WHERE count < ?
-        )
-        SELECT startTs FROM days WHERE count = ? AND startTs IS NOT NULL`,
-  params: [now + 1, count, count],
-  row: z.object({ startTs: z.number() }).transform(({ startTs }) => startTs),
 });

@@ -25,6 +25,17 @@ export const loadReadings =
     return dispatch(load(readingsBetween(now - spanMs, now, stepMs)));
   };
 
+/** Where the newest `count` UTC days that hold a reading begin, or null if there are fewer. */
+export const findStartOfNewestDays =
+  (count: number): AppThunk<Promise<number | null>> =>
+  async (dispatch, getState) => {
+    const lastOfEachDay = await dispatch(
+      load(readingsBetween(0, selectNow(getState()), DAY_MS, count)),
+    );
+    const oldest = lastOfEachDay.at(-count);
+    return oldest ? oldest.ts - (oldest.ts % DAY_MS) : null;
+  };
+
 /** Gives the store the readings that it held when the app last ran. */
 export const restoreRecentReadings = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const [newest] = await dispatch(read(lastReadingBefore(selectNow(getState()) + MINUTE_MS)));
