@@ -3,7 +3,7 @@ import { returnToAutomatic, setKnownAltitude } from '@/features/altimeter';
 import { pauseHike, resumeHike, startHike, stopHike } from '@/features/hiking';
 import { selectFaults } from '@/features/shared';
 import { runApp } from '@/test/running-app';
-import { takeSample, takeWatchedFix } from '../services/samples';
+import { takeBackgroundFixes, takeSample, takeWatchedFix } from '../services/samples';
 
 const mostly = (usual, odd) => oneof({ weight: 6, arbitrary: usual }, odd);
 const sensed = (min, max) =>
@@ -24,9 +24,10 @@ const step = record({
     constantFrom(0, 0.001, 1, 5, 10),
     constantFrom(-1, -30, -86_400, 700, 86_400, 3e7),
   ),
-  fixAgeS: mostly(constantFrom(0, 1), constantFrom(-3600, 3600, NaN)),
+  fixAgeS: mostly(constantFrom(0, 1), constantFrom(-3600, 35, 900, 3600, NaN)),
   pressureHpa: mostly(sensed(699, 701), constantFrom(undefined, 250, 1100)),
   fix,
+  deliver: constantFrom(takeWatchedFix, (only) => takeBackgroundFixes([only])),
   action: mostly(
     constantFrom(null),
     constantFrom(startHike, pauseHike, resumeHike, stopHike, returnToAutomatic, () =>
@@ -35,10 +36,10 @@ const step = record({
   ),
 });
 
-async function take(app, { afterS, fixAgeS, pressureHpa, fix, action }) {
+async function take(app, { afterS, fixAgeS, pressureHpa, fix, deliver, action }) {
   app.phone.now += afterS * 1000;
   await app.store.dispatch(takeSample({ now: app.phone.now, pressureHpa }));
-  await app.store.dispatch(takeWatchedFix({ ...fix, ts: app.phone.now - fixAgeS * 1000 }));
+  await app.store.dispatch(deliver({ ...fix, ts: app.phone.now - fixAgeS * 1000 }));
   if (action) await app.store.dispatch(action());
 }
 

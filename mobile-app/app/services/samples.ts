@@ -1,6 +1,6 @@
 import { watchAlerts } from '@/features/alerts';
 import { measureFix, measurePressure } from '@/features/altimeter';
-import { countIntoHike, selectIsRecording } from '@/features/hiking';
+import { countLateFixes, countMeasured, countTime, selectIsRecording } from '@/features/hiking';
 import {
   fixArrived,
   positionFixed,
@@ -9,17 +9,11 @@ import {
   selectFix,
   toSeaLevelFix,
 } from '@/features/position';
-import {
-  clamp,
-  type DeviceFix,
-  isInFuture,
-  selectIsInFront,
-  selectNow,
-  timePassed,
-} from '@/features/shared';
+import { onPhoneClock } from '@/features/position/utils/clock-skew';
+import { clamp, type DeviceFix, isInFuture, selectNow, timePassed } from '@/features/shared';
 import { refreshWeatherIfDue } from '@/features/weather';
 import { ALERT_RULES } from '../alert-rules';
-import type { AppThunk } from '../store-types';
+import type { AppThunk, RootState } from '../store-types';
 import { storeReadingIfDue } from './storage';
 
 /** A tick of the clock is a sample with neither a pressure nor a fix. */
@@ -27,55 +21,73 @@ interface Sample {
   now: number;
   pressureHpa?: number;
   fix?: SeaLevelFix;
+  /** More of its batch follows, so what it shows may no longer be true. */
+  isOutdated?: boolean;
 }
 
-/** Every sample takes this path. It resolves once whatever it led to is stored. */
+/** Every sample that is not late takes this path. It resolves once whatever it led to is stored. */
 export const takeSample =
-  ({ now, pressureHpa, fix }: Sample): AppThunk<Promise<void>> =>
+  ({ now, pressureHpa, fix, isOutdated = false }: Sample): AppThunk<Promise<void>> =>
   (dispatch) => {
     dispatch(timePassed(now));
 
-    if (pressureHpa !== undefined) dispatch(measurePressure({ ts: now, pressureHpa }));
     if (fix) {
       dispatch(positionFixed(fix));
       dispatch(measureFix(fix));
-      dispatch(refreshWeatherIfDue());
+      dispatch(countMeasured({ ts: fix.ts, fix }));
+    } else if (pressureHpa !== undefined) {
+      dispatch(measurePressure({ ts: now, pressureHpa }));
+      dispatch(countMeasured({ ts: now }));
+    } else {
+      dispatch(countTime());
     }
 
-    dispatch(countIntoHike(fix ?? null));
-
-    dispatch(watchAlerts(ALERT_RULES));
+    if (!isOutdated) {
+      if (fix) dispatch(refreshWeatherIfDue());
+      dispatch(watchAlerts(ALERT_RULES));
+    }
 
     return dispatch(storeReadingIfDue());
   };
 
-const takeFix =
-  (deviceFix: DeviceFix): AppThunk<Promise<void>> =>
+/** Whether taking this fix as a sample would turn the position or the app's time back. */
+function isLate(state: RootState, fix: SeaLevelFix, isNewest: boolean, clockNow: number): boolean {
+  const shown = selectFix(state);
+  if (shown && fix.ts <= shown.ts && !isInFuture(shown.ts, clockNow)) return true;
+  // The newest is the best position that there is, however long ago the barometer passed its time.
+  return !isNewest && fix.ts < selectNow(state);
+}
+
+/** Takes fixes in the order of their times. Only a hike has any use for a late one. */
+const takeFixes =
+  (deviceFixes: DeviceFix[]): AppThunk<Promise<void>> =>
   async (dispatch, getState, { clock }) => {
+    const state = getState();
     const clockNow = clock.now();
-    const ts = Math.min(deviceFix.ts + selectClockSkewMs(getState()), clockNow);
-    const fix = toSeaLevelFix({ ...deviceFix, ts });
-    if (!fix) return;
+    const fixes = onPhoneClock(deviceFixes, selectClockSkewMs(state), clockNow)
+      .map(toSeaLevelFix)
+      .filter((fix) => fix !== null);
+    const newest = fixes.at(-1);
 
-    const last = selectFix(getState());
-    const isOutOfDate = last && fix.ts <= last.ts && !isInFuture(last.ts, clockNow);
-    if (isOutOfDate) return;
-
-    // A late batch is replayed at its own times, but an old fix never turns the app's time back.
-    await dispatch(takeSample({ now: clamp(fix.ts, selectNow(getState()), clockNow), fix }));
+    const late = fixes.filter((fix) => isLate(state, fix, fix === newest, clockNow));
+    const writes = late.length > 0 ? [dispatch(countLateFixes(late))] : [];
+    for (const fix of fixes.slice(late.length)) {
+      const now = clamp(fix.ts, selectNow(getState()), clockNow);
+      writes.push(dispatch(takeSample({ now, fix, isOutdated: fix !== newest })));
+    }
+    await Promise.all(writes);
   };
 
 export const takeWatchedFix =
   (fix: DeviceFix): AppThunk<Promise<void>> =>
   (dispatch, _getState, { clock }) => {
     dispatch(fixArrived({ fixTs: fix.ts, arrivedTs: clock.now() }));
-    return dispatch(takeFix(fix));
+    return dispatch(takeFixes([fix]));
   };
 
-/** A hike has one source at a time: the watch while in front, and these batches while behind. */
+/** They come in front too, where the watch has given some of them already. None counts twice. */
 export const takeBackgroundFixes =
   (fixes: DeviceFix[]): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    if (selectIsInFront(getState()) || !selectIsRecording(getState())) return;
-    await Promise.all(fixes.map((fix) => dispatch(takeFix(fix))));
+    if (selectIsRecording(getState())) await dispatch(takeFixes(fixes));
   };

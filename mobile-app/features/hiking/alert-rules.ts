@@ -2,26 +2,27 @@ import type { RootState } from '@/app/store-types';
 import type { AlertRule, Finding } from '@/features/alerts';
 import { selectIsPro } from '@/features/pro';
 import { selectUnits } from '@/features/settings';
-import { isRecent, MINUTE_MS, selectNow } from '@/features/shared';
-import { selectOpenHike } from './hiking-slice';
+import { isRecent, selectNow } from '@/features/shared';
+import { selectHike, selectTrail } from './hiking-slice';
+import type { Hike } from './utils/hike';
 import { findLongStop, findOffPace, findSlowdown } from './utils/pace';
-import type { Session } from './utils/session';
-import type { Trail } from './utils/trail';
+import { PACE_WINDOW_MS, type Trail } from './utils/trail';
 
+/** The pace is judged as of the last fix, which may be late, until that is too old to be news. */
 const paceRule =
-  (find: (trail: Trail, session: Session, state: RootState) => Finding | null): AlertRule =>
+  (find: (trail: Trail, hike: Hike, state: RootState) => Finding | null): AlertRule =>
   (state) => {
-    const hike = selectOpenHike(state);
-    const trail = hike?.progress.trail;
-    if (!trail) return 'clear';
-    if (!isRecent(trail.lastFix.ts, selectNow(state), MINUTE_MS)) return 'unknown';
-    return find(trail, hike.session, state) ?? 'clear';
+    const hike = selectHike(state);
+    const trail = selectTrail(state);
+    if (!hike || !trail) return 'clear';
+    if (!isRecent(trail.lastFix.ts, selectNow(state), PACE_WINDOW_MS)) return 'unknown';
+    return find(trail, hike, state) ?? 'clear';
   };
 
 export const longStopRule = paceRule(findLongStop);
 
-export const slowdownRule = paceRule((trail, session, state) =>
-  findSlowdown(trail, session, selectUnits(state)),
+export const slowdownRule = paceRule((trail, hike, state) =>
+  findSlowdown(trail, hike, selectUnits(state)),
 );
 
 export const offPaceRule = paceRule((trail, { activity }, state) =>

@@ -1,20 +1,27 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '@/app/store-types';
-import { selectLiveFix } from '@/features/position';
+import { selectLiveFix, selectLocationAccess } from '@/features/position';
 import { selectIsPro } from '@/features/pro';
 import { mergeRestored, MINUTE_MS, restoredAction } from '@/features/shared';
-import type { Hike } from './utils/hike';
-import { type Activity, activitySchema } from './utils/session';
+import { type Activity, activitySchema, type Hike, totalsOf } from './utils/hike';
+import type { Ledger } from './utils/ledger';
 import { recentSpeedMps } from './utils/speed';
+
+/** A hike that is running or paused, and the ledger that its totals come from. */
+export interface OpenHike {
+  hike: Hike;
+  ledger: Ledger;
+}
 
 interface HikingState {
   activity: Activity;
-  /** The hike that is running or paused. */
-  hike: Hike | null;
+  open: OpenHike | null;
+  /** False until storage has said whether a hike is open, or the user has started one. */
+  isKnown: boolean;
 }
 
-const initialState: HikingState = { activity: 'hiking', hike: null };
+const initialState: HikingState = { activity: 'hiking', open: null, isKnown: false };
 
 export const hikingSlice = createSlice({
   name: 'hiking',
@@ -22,10 +29,16 @@ export const hikingSlice = createSlice({
   reducers: {
     activityChosen(state, { payload }: PayloadAction<Activity>) {
       state.activity = payload;
-      if (state.hike) state.hike.session.activity = payload;
+      if (state.open) state.open.hike.activity = payload;
     },
-    hikeChanged(state, { payload }: PayloadAction<Hike | null>) {
-      state.hike = payload;
+    openHikeChanged(state, { payload }: PayloadAction<OpenHike | null>) {
+      state.open = payload;
+      state.isKnown = true;
+    },
+    ledgerAdvanced({ open }, { payload: ledger }: PayloadAction<Ledger>) {
+      if (!open) return;
+      open.ledger = ledger;
+      Object.assign(open.hike, totalsOf(ledger.current));
     },
   },
   extraReducers: (builder) => builder.addCase(restoredAction('hiking'), mergeRestored),
@@ -36,13 +49,23 @@ export const savedHiking = {
   schema: z.object({ activity: activitySchema }),
 };
 
-export const { activityChosen, hikeChanged } = hikingSlice.actions;
+export const { activityChosen, openHikeChanged, ledgerAdvanced } = hikingSlice.actions;
 
-export const selectOpenHike = (state: RootState) => state.hiking.hike;
+export const selectIsHikeKnown = (state: RootState) => state.hiking.isKnown;
 
-export const selectHike = (state: RootState) => selectOpenHike(state)?.session ?? null;
+export const selectOpenHike = (state: RootState) => state.hiking.open;
+
+export const selectHike = (state: RootState) => selectOpenHike(state)?.hike ?? null;
 
 export const selectIsRecording = (state: RootState) => selectHike(state)?.state === 'running';
+
+export const selectRunningHike = (state: RootState) =>
+  selectIsRecording(state) ? selectOpenHike(state) : null;
+
+export const selectTrail = (state: RootState) =>
+  selectOpenHike(state)?.ledger.current.trail ?? null;
+
+export const selectCanRecord = (state: RootState) => selectLocationAccess(state) === 'granted';
 
 export const selectActivity = (state: RootState) =>
   selectIsPro(state) ? state.hiking.activity : initialState.activity;
@@ -50,7 +73,10 @@ export const selectActivity = (state: RootState) =>
 /** Some phones report a speed of 0 while they move. On a hike, the distance covered stands in. */
 export function selectSpeedMps(state: RootState): number | null {
   const fix = selectLiveFix(state);
-  const trail = selectOpenHike(state)?.progress.trail;
-  if (!fix || fix.speedMps || !trail) return fix?.speedMps ?? null;
-  return recentSpeedMps(trail, MINUTE_MS) ?? fix.speedMps;
+  if (!fix) return null;
+  if (fix.speedMps !== null && fix.speedMps > 0) return fix.speedMps;
+
+  const trail = selectTrail(state);
+  const coveredMps = trail && recentSpeedMps(trail, MINUTE_MS);
+  return coveredMps ?? fix.speedMps;
 }

@@ -1,24 +1,30 @@
-import { hike, walk } from '@/test/hiking-app';
+import { hike, switchbacks, walk } from '@/test/hiking-app';
 import { chooseActivity, pauseHike } from '../services/hike-service';
 
 describe('a long stop', () => {
   test.each([
-    [9.5, 0],
-    [10.5, 1],
-    [25.5, 2],
-  ])('of %d minutes after a walk makes %d alerts', async (minutes, count) => {
+    ['is not raised before 10 minutes', 9.5, 0],
+    ['is raised after 10 minutes', 10.5, 1],
+    ['is raised again 15 minutes later', 25.5, 2],
+  ])('%s', async (_title, minutes, count) => {
     expect((await hike([walk(5), { minutes }])).alerts('longStop')).toHaveLength(count);
   });
 
   test.each([
-    [0.29, 1],
-    [0.31, 0],
-  ])('at %d m/s makes %d alerts', async (speedMps, count) => {
+    ['takes in a crawl below 0.3 m/s', 0.29, 1],
+    ['is not raised just above that speed', 0.31, 0],
+  ])('%s', async (_title, speedMps, count) => {
     expect((await hike([walk(12, { speedMps })])).alerts('longStop')).toHaveLength(count);
   });
 
   test('is not raised by a reported speed of 0 while the position advances', async () => {
     expect((await hike([walk(15, { fix: { speedMps: 0 } })])).alerts()).toEqual([]);
+  });
+
+  test('is not raised by tight switchbacks on a phone that reports no speed', async () => {
+    const app = await hike(switchbacks({ northMps: 0.25, reportedMps: null }));
+
+    expect(app.alerts()).toEqual([]);
   });
 
   test('is noticed through a wild fix', async () => {
@@ -40,16 +46,16 @@ describe('a long stop', () => {
 
 describe('a slowdown', () => {
   test.each([
-    [0.5, 1],
-    [0.65, 0],
-  ])('from 1.2 to %d m/s makes %d alerts', async (speedMps, count) => {
+    ['is raised below half the average', 0.5, 1],
+    ['is not raised above half the average', 0.65, 0],
+  ])('%s', async (_title, speedMps, count) => {
     expect((await hike([walk(40), walk(6, { speedMps })])).alerts('slowdown')).toHaveLength(count);
   });
 
   test.each([
-    [4.5, 0],
-    [5.5, 1],
-  ])('%d minutes after a walk of 5 makes %d alerts', async (minutes, count) => {
+    ['is not raised in the hike’s first 10 minutes', 4.5, 0],
+    ['is raised once the hike is 10 minutes old', 5.5, 1],
+  ])('%s', async (_title, minutes, count) => {
     expect((await hike([walk(5), { minutes }])).alerts('slowdown')).toHaveLength(count);
   });
 
@@ -69,8 +75,18 @@ describe('a slowdown', () => {
   });
 });
 
-test.each([4, 9, 20])('a tunnel of %d minutes raises no alert', async (minutes) => {
+test.each([
+  ['shorter than the pace’s five minutes', 4],
+  ['just short enough to bridge', 9],
+  ['too long to bridge', 20],
+])('a tunnel %s raises no alert', async (_title, minutes) => {
   expect((await hike([walk(15), walk(minutes, { fix: null }), walk(6)])).alerts()).toEqual([]);
+});
+
+test('a long stop replaces the slowdown in the strip', async () => {
+  const app = await hike([walk(15), { minutes: 11 }]);
+
+  expect(Object.keys(app.strip())).toEqual(['longStop']);
 });
 
 test('a paused hike raises no alert', async () => {

@@ -1,7 +1,8 @@
 import { selectFaults } from '@/features/shared';
 import { hike, walk } from '@/test/hiking-app';
+import { runApp } from '@/test/running-app';
 import { selectHike } from '../hiking-slice';
-import { pauseHike, stopHike } from '../services/hike-service';
+import { pauseHike, resumeHike, startHike, stopHike } from '../services/hike-service';
 import { deleteHike, loadHikeSummary, loadPastHikes } from '../services/past-hikes-service';
 
 test.each(['refused', 'approximate', 'switchedOff'])(
@@ -95,20 +96,80 @@ test('the user is told when background GPS does not start', async () => {
 
 test('a stopped hike is among the past ones after a restart', async () => {
   const app = await hike([walk(1)]);
-  const session = await app.dispatch(stopHike());
+  const stopped = await app.dispatch(stopHike());
 
   await app.relaunch();
 
-  expect(await app.dispatch(loadPastHikes())).toEqual([session]);
+  expect(await app.dispatch(loadPastHikes())).toEqual([stopped]);
 });
 
-test('deleting a hike deletes its readings', async () => {
+describe('deleting a hike', () => {
+  async function stopAndDelete(app) {
+    const { id } = await app.dispatch(stopHike());
+    await app.dispatch(deleteHike(id));
+  }
+
+  test('deletes its positions', async () => {
+    const app = await hike([walk(1)]);
+
+    await stopAndDelete(app);
+
+    const progress = (await app.rows('checkpoints')).find(({ name }) => name === 'hikeProgress');
+    expect(progress.json).toBe('null');
+    for (const reading of await app.rows('readings')) {
+      expect(reading).toMatchObject({ lat: null, lon: null, sessionId: null });
+    }
+  });
+
+  test('changes neither the risk nor the nights', async () => {
+    const app = await hike([walk(120, { everyS: 30, upM: 900 })], { altitudeM: 2600 });
+    const { risk, ascentM, night } = app.shown();
+
+    await stopAndDelete(app);
+    await app.relaunch();
+    await app.pass({ seconds: 1 });
+
+    expect(app.shown()).toMatchObject({ risk, night, ascentM: expect.closeTo(ascentM, 0) });
+    expect(await app.rows('readings')).toHaveLength(240);
+  });
+});
+
+test('Resume does nothing to a hike that is being saved', async () => {
   const app = await hike([walk(1)]);
+
+  await Promise.all([app.dispatch(stopHike()), app.dispatch(resumeHike())]);
+
+  expect([app.select(selectHike), app.phone.isBackgroundGpsOn]).toEqual([null, false]);
+});
+
+test('a hike does not resume with location refused', async () => {
+  const app = await hike([walk(1)]);
+  await app.dispatch(pauseHike());
+  await app.changePhone({ locationAccess: 'refused' });
+
+  await app.dispatch(resumeHike());
+
+  expect(app.select(selectHike).state).toBe('paused');
+});
+
+test('Start ends a stored hike that the app has not heard of, so that it cannot return', async () => {
+  const app = await runApp();
+  const unheardOf = (await hike([walk(1)], { sql: app.phone.sql })).select(selectHike);
+
+  await app.dispatch(startHike());
+
+  expect(await app.dispatch(loadPastHikes())).toMatchObject([{ id: unheardOf.id, state: 'ended' }]);
+});
+
+test('an uncalibrated first reading does not pass for the highest point', async () => {
+  const app = await hike([walk(1, { fix: null }), walk(10, { upM: 50 }), walk(5, { upM: -30 })], {
+    seaLevelHpa: 995,
+  });
   const { id } = await app.dispatch(stopHike());
 
-  await app.dispatch(deleteHike(id));
+  const { highest } = await app.dispatch(loadHikeSummary(id));
 
-  expect(await app.rows('readings')).toEqual([]);
+  expect(highest.altitudeM).toBeNear(1050, 1);
 });
 
 test('a ten-hour hike is charted at a point every three minutes', async () => {

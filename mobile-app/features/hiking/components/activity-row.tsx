@@ -7,8 +7,8 @@ import { ListRow } from '@/features/shared/components/list-row';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import { selectActivity } from '../hiking-slice';
 import { chooseActivity } from '../services/hike-service';
+import { ACTIVITY_NAMES, activitySchema } from '../utils/hike';
 import { formatSpeedBand } from '../utils/pace';
-import { ACTIVITY_NAMES, activitySchema } from '../utils/session';
 
 const CHOICES = activitySchema.options.map((value) => ({ value, label: ACTIVITY_NAMES[value] }));
 

@@ -1,31 +1,30 @@
 import { useState } from 'react';
-import { selectLocationAccess } from '@/features/position';
 import { Button } from '@/features/shared/components/button';
 import { ConfirmDialog } from '@/features/shared/components/confirm-dialog';
 import { Footnote } from '@/features/shared/components/footnote';
 import { Row } from '@/features/shared/components/row';
 import { showToast } from '@/features/shared/components/toast';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
-import { selectHike } from '../hiking-slice';
+import { selectCanRecord, selectHike } from '../hiking-slice';
+import { selectStatusText } from '../hiking-texts';
 import { pauseHike, resumeHike, startHike, stopHike } from '../services/hike-service';
 
 interface HikeControlsProps {
-  onSaved: (sessionId: string) => void;
+  onSaved: (hikeId: string) => void;
 }
 
 export function HikeControls({ onSaved }: HikeControlsProps) {
   const dispatch = useAppDispatch();
   const state = useAppSelector((root) => selectHike(root)?.state);
-  const canStart = useAppSelector(selectLocationAccess) === 'granted';
+  const canRecord = useAppSelector(selectCanRecord);
+  const status = useAppSelector(selectStatusText);
   const [isAsking, setIsAsking] = useState(false);
 
   async function stop() {
     setIsAsking(false);
-    const session = await dispatch(stopHike());
-    if (session) onSaved(session.id);
-    else {
-      showToast('The hike could not be saved, so it is paused. Free some storage and stop again.');
-    }
+    const hike = await dispatch(stopHike());
+    if (hike) onSaved(hike.id);
+    else showToast('The hike could not be saved, so it is paused.');
   }
 
   if (!state) {
@@ -34,12 +33,10 @@ export function HikeControls({ onSaved }: HikeControlsProps) {
         <Button
           icon="play"
           label="Start"
-          isDisabled={!canStart}
+          isDisabled={!canRecord}
           onPress={() => void dispatch(startHike())}
         />
-        <Footnote>
-          {canStart ? 'No hike is running.' : 'A hike cannot start without precise location.'}
-        </Footnote>
+        <Footnote>{status}</Footnote>
       </>
     );
   }
@@ -49,15 +46,16 @@ export function HikeControls({ onSaved }: HikeControlsProps) {
         {state === 'running' ? (
           <Button icon="pause" label="Pause" onPress={() => void dispatch(pauseHike())} />
         ) : (
-          <Button icon="play" label="Resume" onPress={() => void dispatch(resumeHike())} />
+          <Button
+            icon="play"
+            label="Resume"
+            isDisabled={!canRecord}
+            onPress={() => void dispatch(resumeHike())}
+          />
         )}
         <Button kind="tonal" icon="stop" label="Stop" onPress={() => setIsAsking(true)} />
       </Row>
-      <Footnote>
-        {state === 'running'
-          ? 'Recording. It goes on when you lock the phone, though pressure alerts may not.'
-          : 'Paused. Nothing is counted, and a locked phone gives no alerts.'}
-      </Footnote>
+      <Footnote>{status}</Footnote>
       {isAsking && (
         <ConfirmDialog
           title="Stop this hike?"

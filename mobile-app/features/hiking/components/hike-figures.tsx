@@ -1,3 +1,4 @@
+import { selectAltitudeTile } from '@/features/altimeter';
 import { selectUnits } from '@/features/settings';
 import { DASH } from '@/features/shared';
 import { Row } from '@/features/shared/components/row';
@@ -7,21 +8,20 @@ import { selectSpeedTile, TOTALS } from '../hiking-texts';
 
 const TILES = TOTALS.map(({ label, format }) => {
   const select: TileSelector = (state) => {
-    const session = selectHike(state);
-    return session ? { label, ...format(session, selectUnits(state)) } : { label, value: DASH };
+    const hike = selectHike(state);
+    return hike ? { label, ...format(hike, selectUnits(state)) } : { label, value: DASH };
   };
   return { label, select };
 });
 
 export function HikeFigures() {
   return (
-    <>
-      <LiveTile isLarge select={selectSpeedTile} />
-      <Row>
-        {TILES.map(({ label, select }) => (
-          <LiveTile key={label} select={select} />
-        ))}
-      </Row>
-    </>
+    <Row>
+      <LiveTile select={selectSpeedTile} />
+      <LiveTile select={selectAltitudeTile} />
+      {TILES.map(({ label, select }) => (
+        <LiveTile key={label} select={select} />
+      ))}
+    </Row>
   );
 }

@@ -1,43 +1,41 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { AppThunk, RootState } from '@/app/store-types';
-import { selectReading } from '@/features/altimeter';
-import { selectLocationAccess } from '@/features/position';
-import {
-  attempt,
-  type Fix,
-  guard,
-  load,
-  save,
-  selectIsInFront,
-  selectNow,
-} from '@/features/shared';
+import type { AppThunk } from '@/app/store-types';
+import { attempt, guard, load, save, selectIsInFront, selectNow } from '@/features/shared';
 import {
   activityChosen,
-  hikeChanged,
+  type OpenHike,
+  openHikeChanged,
   selectActivity,
-  selectOpenHike,
+  selectCanRecord,
+  selectIsHikeKnown,
   selectIsRecording,
-  selectHike,
+  selectOpenHike,
 } from '../hiking-slice';
-import { openSession, progressCheckpoint, writeSession } from '../repositories/session-repository';
-import { advanceHike, freshProgress } from '../utils/hike';
-import type { Activity, Session } from '../utils/session';
-
-export function writeHike(state: RootState) {
-  const hike = selectOpenHike(state);
-  return hike ? [writeSession(hike.session), progressCheckpoint.write(hike.progress)] : [];
-}
+import {
+  endOpenHikes,
+  openHike,
+  progressCheckpoint,
+  upsertHike,
+} from '../repositories/hike-repository';
+import { type Activity, type Hike, NO_TOTALS, totalsOf } from '../utils/hike';
+import { openLedger } from '../utils/ledger';
+import { LONGEST_SILENCE_MS, newProgress, skipTo } from '../utils/tally';
+import { LONGEST_GAP_MS } from '../utils/trail';
+import { countOutage, writeHike } from './counting-service';
 
 /** Keeps the screen on, and GPS running when it is locked, for just as long as a hike runs. */
 export const syncRecording =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { backgroundGps }) => {
     const state = getState();
+    // Slow storage may yet give back a running hike, whose GPS must not be stopped meanwhile.
+    if (!selectIsHikeKnown(state)) return;
+
     const isRecording = selectIsRecording(state);
     // Only an app in front can start either, and one behind must not stop a running hike's.
     if (isRecording && !selectIsInFront(state)) return;
 
-    const needsGps = isRecording && selectLocationAccess(state) === 'granted';
+    const needsGps = isRecording && selectCanRecord(state);
     await Promise.all([
       dispatch(attempt('keep the screen on', ({ system }) => system.setScreenKeptOn(isRecording))),
       dispatch(
@@ -47,54 +45,60 @@ export const syncRecording =
   };
 
 const switchTo =
-  (session: Session): AppThunk<Promise<void>> =>
+  (state: 'running' | 'paused', { hike, ledger }: OpenHike): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    dispatch(hikeChanged({ session, progress: freshProgress(selectNow(getState())) }));
+    const fromNow = openLedger(skipTo(ledger.current, selectNow(getState())));
+    dispatch(openHikeChanged({ hike: { ...hike, state }, ledger: fromNow }));
     await Promise.all([dispatch(save(...writeHike(getState()))), dispatch(syncRecording())]);
   };
 
 export const startHike = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const state = getState();
-  if (selectHike(state) || selectLocationAccess(state) !== 'granted') return;
+  if (selectOpenHike(state) || !selectCanRecord(state)) return;
 
-  await dispatch(
-    switchTo({
-      id: nanoid(),
-      activity: selectActivity(state),
-      startTs: selectNow(state),
-      endTs: null,
-      state: 'running',
-      distanceM: 0,
-      gainM: 0,
-      elapsedMs: 0,
-      untrackedMs: 0,
-    }),
-  );
+  // One that storage failed to give back at launch would otherwise return days later.
+  void dispatch(save(endOpenHikes));
+
+  const now = selectNow(state);
+  const hike: Hike = {
+    id: nanoid(),
+    activity: selectActivity(state),
+    startTs: now,
+    endTs: null,
+    state: 'running',
+    ...NO_TOTALS,
+  };
+  const ledger = openLedger({ ...NO_TOTALS, ...newProgress(now) });
+  await dispatch(switchTo('running', { hike, ledger }));
 };
 
-const changeState =
-  (state: 'running' | 'paused'): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const session = selectHike(getState());
-    if (session && session.state !== state) await dispatch(switchTo({ ...session, state }));
-  };
+export const pauseHike = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const open = selectOpenHike(getState());
+  if (open?.hike.state === 'running') await dispatch(switchTo('paused', open));
+};
 
-export const pauseHike = () => changeState('paused');
+export const resumeHike = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const open = selectOpenHike(getState());
+  if (open?.hike.state === 'paused' && selectCanRecord(getState())) {
+    await dispatch(switchTo('running', open));
+  }
+};
 
-export const resumeHike = () => changeState('running');
+/** Resolves to the saved hike. One that cannot be saved is left paused, so that it is not lost. */
+export const stopHike = (): AppThunk<Promise<Hike | null>> => async (dispatch, getState) => {
+  const open = selectOpenHike(getState());
+  if (!open) return null;
 
-/** Resolves to the saved session. One that cannot be saved stays paused, so that it is not lost. */
-export const stopHike = (): AppThunk<Promise<Session | null>> => async (dispatch, getState) => {
-  await dispatch(pauseHike());
-  const paused = selectOpenHike(getState());
-  if (!paused) return null;
+  // It closes before storage answers, so that nothing can resume it or write over it meanwhile.
+  dispatch(openHikeChanged(null));
+  const ended: Hike = { ...open.hike, state: 'ended', endTs: selectNow(getState()) };
+  const [isSaved] = await Promise.all([
+    dispatch(save(upsertHike(ended), progressCheckpoint.write(null))),
+    dispatch(syncRecording()),
+  ]);
+  if (isSaved) return ended;
 
-  const ended: Session = { ...paused.session, state: 'ended', endTs: selectNow(getState()) };
-  // Cleared first, or a reading stored meanwhile would write the paused session over this one.
-  dispatch(hikeChanged(null));
-  if (await dispatch(save(writeSession(ended)))) return ended;
-
-  dispatch(hikeChanged(paused));
+  await dispatch(switchTo('paused', open));
   return null;
 };
 
@@ -106,21 +110,24 @@ export const chooseActivity =
     if (selectOpenHike(getState())) void dispatch(save(...writeHike(getState())));
   };
 
-export const countIntoHike =
-  (fix: Fix | null): AppThunk =>
-  (dispatch, getState) => {
-    const state = getState();
-    const hike = selectOpenHike(state);
-    if (hike?.session.state !== 'running') return;
-    dispatch(hikeChanged(advanceHike(hike, selectNow(state), selectReading(state), fix)));
-  };
+const loadOpenHike = (): AppThunk<Promise<OpenHike | null>> => async (dispatch, getState) => {
+  const [hike] = await dispatch(load(openHike));
+  if (!hike) return null;
+
+  const [stored] = await dispatch(load(progressCheckpoint.query));
+  const progress = stored ?? newProgress(selectNow(getState()));
+  return { hike, ledger: openLedger({ ...totalsOf(hike), ...progress }) };
+};
 
 export const restoreHike = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const [session] = await dispatch(load(openSession));
-  if (!session) return;
+  const open = await dispatch(loadOpenHike());
+  // The user has started another while storage was slow to answer.
+  if (selectIsHikeKnown(getState())) return;
 
-  const [progress = freshProgress(selectNow(getState()))] = await dispatch(
-    load(progressCheckpoint.query),
-  );
-  dispatch(hikeChanged({ session, progress }));
+  dispatch(openHikeChanged(open));
+
+  const silenceMs = open ? selectNow(getState()) - open.ledger.current.countedToTs : 0;
+  if (silenceMs > LONGEST_GAP_MS) dispatch(countOutage());
+  if (silenceMs > LONGEST_SILENCE_MS) await dispatch(pauseHike());
+  await dispatch(syncRecording());
 };

@@ -1,16 +1,30 @@
+// Weather moves the pressure and not the altitude. A calibration that is being corrected moves the
+// altitude and not the pressure. A climb moves both, so the lesser of the two rises is the one that counts.
+
 import { z } from 'zod';
-import { heightSchema, type Reading, riseBetweenM } from '@/features/altimeter';
-import { isRecent } from '@/features/shared';
-import { LONGEST_GAP_MS } from './trail';
+import { type Height, heightSchema, isVague, riseBetweenM } from '@/features/altimeter';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/features/shared';
 
 export const climbSchema = z.object({
-  last: heightSchema,
-  /** While rising, the height below the top so far. Otherwise, the height above the bottom. */
-  pendingM: z.number(),
+  /** Null at the start and after a pause. */
+  last: heightSchema.nullable(),
+  // The rise since the foot of the slope, measured in each way.
+  byAltitudeM: z.number(),
+  byPressureM: z.number(),
+  /** The part of that rise which is already in the hike's gain. */
+  countedM: z.number(),
   isRising: z.boolean(),
 });
 
 type Climb = z.infer<typeof climbSchema>;
+
+export const NEW_CLIMB: Climb = {
+  last: null,
+  byAltitudeM: 0,
+  byPressureM: 0,
+  countedM: 0,
+  isRising: false,
+};
 
 // A change of direction counts once it is larger than noise and weather could make it.
 const CLEAR_TURN_M = 6;
@@ -19,37 +33,85 @@ const DOUBTFUL_TURN_M = 30;
 /** Under trees, GPS alone wanders by more than that, and its ± says so. */
 const GPS_TURN_TIMES_ERROR = 3;
 
-/** Neither weather nor legs move the altitude this far between two samples. */
-const IMPOSSIBLE_JUMP_M = 100;
+/** Anything faster is a lift, a pressed phone or a jump of GPS. */
+const FASTEST_CLIMB_MPS = 1.5;
 
-function leastTurnM({ source, errorM }: Reading, isAdvancing: boolean): number {
-  if (source === 'gps') return Math.max(DOUBTFUL_TURN_M, GPS_TURN_TIMES_ERROR * errorM);
+/** Across a longer gap, too much is unknown for the rise to be called a climb. */
+const LONGEST_BRIDGE_MS = 2 * HOUR_MS;
+
+/** In warm air, the true rise exceeds the one by pressure by up to this share. */
+const WARM_AIR_SHARE = 0.08;
+
+/** A long slope is counted in parts, or that share of it would leave room for a whole correction. */
+const PART_M = 100;
+
+/** A GPS height is left out for this long after a barometer's, which is far finer. */
+const BAROMETER_PREFERRED_MS = 15 * SECOND_MS;
+
+const isByGps = ({ source }: Height) => source === 'gps';
+
+export function canFollow({ last }: Climb, height: Height): boolean {
+  if (isVague(height)) return false;
+  if (!last) return true;
+
+  const leastGapMs = isByGps(height) && !isByGps(last) ? BAROMETER_PREFERRED_MS : 0;
+  return height.ts - last.ts > leastGapMs;
+}
+
+function areComparable(from: Height, to: Height): boolean {
+  const gapMs = to.ts - from.ts;
+  if (gapMs > LONGEST_BRIDGE_MS) return false;
+  if (isByGps(from) === isByGps(to)) return true;
+
+  // The two sensors differ by more than a minute's climb, and by far more without a calibration.
+  return gapMs > MINUTE_MS && from.source !== 'uncalibrated' && to.source !== 'uncalibrated';
+}
+
+function moveTo(climb: Climb, height: Height): Climb {
+  const { last } = climb;
+  if (!last || !areComparable(last, height)) return { ...climb, last: height };
+
+  const byAltitudeM = riseBetweenM(last, height);
+  const byPressureM =
+    last.baroAltM === null || height.baroAltM === null
+      ? byAltitudeM
+      : height.baroAltM - last.baroAltM;
+  const reachM = (FASTEST_CLIMB_MPS * (height.ts - last.ts)) / SECOND_MS;
+  if (Math.abs(byPressureM) > reachM) return { ...climb, last: height };
+
+  return {
+    ...climb,
+    last: height,
+    byAltitudeM: climb.byAltitudeM + byAltitudeM,
+    byPressureM: climb.byPressureM + byPressureM,
+  };
+}
+
+function leastTurnM(height: Height, isAdvancing: boolean): number {
+  if (isByGps(height)) return Math.max(DOUBTFUL_TURN_M, GPS_TURN_TIMES_ERROR * height.errorM);
   return isAdvancing ? CLEAR_TURN_M : DOUBTFUL_TURN_M;
 }
 
-function riseSinceM(last: Climb['last'], reading: Reading): number {
-  const isOtherSensor = (last.source === 'gps') !== (reading.source === 'gps');
-  if (isOtherSensor || !isRecent(last.ts, reading.ts, LONGEST_GAP_MS + 1)) return 0;
-
-  const riseM = riseBetweenM(last, reading);
-  return reading.source === 'gps' && Math.abs(riseM) >= IMPOSSIBLE_JUMP_M ? 0 : riseM;
-}
+const agreedRiseM = ({ byAltitudeM, byPressureM }: Climb) =>
+  Math.min(byAltitudeM, byPressureM + WARM_AIR_SHARE * Math.abs(byPressureM));
 
 export function followClimb(
-  climb: Climb | null,
-  reading: Reading,
+  before: Climb,
+  height: Height,
   isAdvancing: boolean,
 ): { climb: Climb; gainedM: number } {
-  if (!climb) return { climb: { last: reading, pendingM: 0, isRising: false }, gainedM: 0 };
+  const climb = moveTo(before, height);
+  const footHere = { ...NEW_CLIMB, last: height };
+  const turnM = leastTurnM(height, isAdvancing);
+  const riseM = agreedRiseM(climb);
+  const uncountedM = riseM - climb.countedM;
 
-  const turnM = leastTurnM(reading, isAdvancing);
-  const pendingM = climb.pendingM + riseSinceM(climb.last, reading);
+  const isStillClimbing = climb.isRising && isAdvancing && uncountedM >= 0;
+  if (isStillClimbing || uncountedM >= turnM) {
+    const counted = riseM >= PART_M ? footHere : { ...climb, countedM: riseM };
+    return { climb: { ...counted, isRising: true }, gainedM: uncountedM };
+  }
 
-  const isGain = pendingM >= (climb.isRising && isAdvancing ? 0 : turnM);
-  if (isGain) return { climb: { last: reading, pendingM: 0, isRising: true }, gainedM: pendingM };
-
-  const isNewBottom = pendingM <= (climb.isRising ? -turnM : 0);
-  if (isNewBottom) return { climb: { last: reading, pendingM: 0, isRising: false }, gainedM: 0 };
-
-  return { climb: { ...climb, last: reading, pendingM }, gainedM: 0 };
+  const isNewFoot = climb.isRising ? uncountedM <= -turnM : uncountedM <= 0;
+  return { climb: isNewFoot ? footHere : climb, gainedM: 0 };
 }

@@ -1,53 +1,61 @@
 import { z } from 'zod';
-import { isVague, type Reading } from '@/features/altimeter';
-import type { Fix } from '@/features/shared';
-import { climbSchema, followClimb } from './climb';
-import type { Session } from './session';
-import { extendTrail, isAdvancing, isUsable, trailSchema } from './trail';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/features/shared';
 
-/** The working state behind a session's totals. A pause starts it afresh. */
-export const progressSchema = z.object({
-  countedToTs: z.number(),
-  trail: trailSchema.nullable(),
-  climb: climbSchema.nullable(),
+export const activitySchema = z.enum(['hiking', 'trekking', 'trailRunning', 'mountaineering']);
+
+export type Activity = z.infer<typeof activitySchema>;
+
+export const ACTIVITY_NAMES: Record<Activity, string> = {
+  hiking: 'Hiking',
+  trekking: 'Trekking',
+  trailRunning: 'Trail running',
+  mountaineering: 'Mountaineering',
+};
+
+const totalsSchema = z.object({
+  distanceM: z.number(),
+  gainM: z.number(),
+  /** Without the pauses and the unrecorded time. */
+  elapsedMs: z.number(),
+  /** The part of that which GPS did not see spent on foot: its long gaps, and rides. */
+  untrackedMs: z.number(),
+  /** How long the app was dead while the hike was running. Short spells count as elapsed. */
+  unrecordedMs: z.number(),
 });
 
-export interface Hike {
-  session: Session;
-  progress: z.infer<typeof progressSchema>;
+export type Totals = z.infer<typeof totalsSchema>;
+
+export const NO_TOTALS: Totals = {
+  distanceM: 0,
+  gainM: 0,
+  elapsedMs: 0,
+  untrackedMs: 0,
+  unrecordedMs: 0,
+};
+
+/** The totals alone, out of something that holds more. */
+export function totalsOf({ distanceM, gainM, elapsedMs, untrackedMs, unrecordedMs }: Totals) {
+  return { distanceM, gainM, elapsedMs, untrackedMs, unrecordedMs };
 }
 
-export const freshProgress = (now: number): Hike['progress'] => ({
-  countedToTs: now,
-  trail: null,
-  climb: null,
+export const hikeSchema = totalsSchema.extend({
+  id: z.string(),
+  activity: activitySchema,
+  startTs: z.number(),
+  endTs: z.number().nullable(),
+  state: z.enum(['running', 'paused', 'ended']),
 });
 
-/** Counts one sample into a running hike. `fix` is null unless the sample is a fix. */
-export function advanceHike(
-  hike: Hike,
-  now: number,
-  reading: Reading | null,
-  fix: Fix | null,
-): Hike {
-  const session = { ...hike.session };
-  const progress = { ...hike.progress, countedToTs: now };
-  session.elapsedMs += Math.max(0, now - hike.progress.countedToTs);
+export type Hike = z.infer<typeof hikeSchema>;
 
-  if (fix && isUsable(fix, now)) {
-    const { trail, addedM, untrackedMs = 0 } = extendTrail(progress.trail, fix);
-    progress.trail = trail;
-    session.distanceM += addedM;
-    session.untrackedMs += untrackedMs;
-  }
-  if (reading && !isVague(reading)) {
-    const { climb, gainedM } = followClimb(
-      progress.climb,
-      reading,
-      isAdvancing(progress.trail, now),
-    );
-    progress.climb = climb;
-    session.gainM += gainedM;
-  }
-  return { session, progress };
+export function averageSpeedMps({ distanceM, elapsedMs, untrackedMs }: Totals): number | null {
+  const onFootS = (elapsedMs - untrackedMs) / SECOND_MS;
+  return onFootS > 0 ? distanceM / onFootS : null;
+}
+
+/** As "1:05:09". */
+export function formatElapsed(elapsedMs: number): string {
+  const twoDigits = (unitMs: number) =>
+    String(Math.floor(elapsedMs / unitMs) % 60).padStart(2, '0');
+  return `${Math.floor(elapsedMs / HOUR_MS)}:${twoDigits(MINUTE_MS)}:${twoDigits(SECOND_MS)}`;
 }

@@ -1,6 +1,6 @@
 import type { Finding } from '@/features/alerts';
 import { formatSpan, formatSpeed, type Units } from '@/features/shared';
-import { type Activity, ACTIVITY_NAMES, averageSpeedMps, type Session } from './session';
+import { type Activity, ACTIVITY_NAMES, averageSpeedMps, type Hike } from './hike';
 import { recentSpeedMps, speedsByMinuteMps } from './speed';
 import { LONG_STOP_MS, PACE_WINDOW_MS, stoppedForMs, type Trail } from './trail';
 
@@ -33,10 +33,10 @@ export function findLongStop(trail: Trail): Finding | null {
   return { value, message: `You have been stopped or very slow for ${formatSpan(value)}.` };
 }
 
-export function findSlowdown(trail: Trail, session: Session, units: Units): Finding | null {
+export function findSlowdown(trail: Trail, hike: Hike, units: Units): Finding | null {
   const pace = paceMps(trail);
-  const average = averageSpeedMps(session);
-  if (pace === null || average === null || session.elapsedMs < SLOWDOWN_AFTER_MS) return null;
+  const average = averageSpeedMps(hike);
+  if (pace === null || average === null || hike.elapsedMs < SLOWDOWN_AFTER_MS) return null;
   if (pace >= SLOWDOWN_SHARE * average) return null;
 
   return {

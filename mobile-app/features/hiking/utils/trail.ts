@@ -1,22 +1,25 @@
 import { z } from 'zod';
-import { distanceBetweenM, GPS_QUIET_MS } from '@/features/position';
+import { GPS_QUIET_MS } from '@/features/position';
 import { type Fix, isRecent, MINUTE_MS, SECOND_MS } from '@/features/shared';
+import {
+  beginStride,
+  continueStride,
+  finishedLengthM,
+  isCrawl,
+  isTooFast,
+  openStrideSchema,
+} from './stride';
 
-const point = z.object({ ts: z.number(), lat: z.number(), lon: z.number() });
-
-/** An unbroken stretch of fixes. Distance grows in strides too long to be GPS jitter. */
-export const trailSchema = z.object({
-  lastFix: point,
-  /** Where the last stride ended. */
-  anchor: point,
-  /** How far the reported speeds say that the phone has gone since the anchor. */
-  reportedM: z.number(),
+/** An unbroken stretch of fixes. */
+export const trailSchema = openStrideSchema.extend({
   /** The strides of the last few minutes. */
   strides: z.array(z.object({ fromTs: z.number(), toTs: z.number(), lengthM: z.number() })),
   /** When the user last moved at more than a crawl. */
   movedTs: z.number(),
-  /** When the trail began, or its last long stop ended. */
+  /** The pace is known from here: the trail's start, or the end of a long stop, ride or shortcut. */
   setOffTs: z.number(),
+  /** The latest run of fixes that were too fast for someone on foot. */
+  fastFixes: z.object({ count: z.number(), lastTs: z.number() }).nullable(),
 });
 
 export type Trail = z.infer<typeof trailSchema>;
@@ -27,83 +30,88 @@ export const LONG_STOP_MS = 10 * MINUTE_MS;
 /** A longer gap is unknown: neither distance nor a stop. */
 export const LONGEST_GAP_MS = 10 * MINUTE_MS;
 
-const STOPPED_SPEED_MPS = 0.3;
-const IMPOSSIBLE_SPEED_MPS = 50;
 const USELESS_ACCURACY_M = 50;
 
-// A stride must be longer when the reported speed does not confirm that the phone is moving.
-const CONFIRMED_STRIDE = { leastM: 8, timesAccuracy: 1.5 };
-const UNCONFIRMED_STRIDE = { leastM: 15, timesAccuracy: 3 };
+/** A wild fix makes two fast ones, out and back. A ride makes more, and lasts through a slow bend. */
+const RIDE = { leastFastFixes: 5, lastsMs: 30 * SECOND_MS };
 
-/** A straight line cuts the corners of switchbacks, so reported speeds are used while they fit it. */
-const FITTING_SHARE = { least: 0.7, most: 4 };
+export const isSharpEnough = ({ accuracyM }: Fix) => (accuracyM ?? 0) <= USELESS_ACCURACY_M;
 
-/** A watch may open with a fix that the phone took long ago, somewhere else. */
-export const isUsable = ({ accuracyM, ts }: Fix, now: number) =>
-  (accuracyM ?? 0) <= USELESS_ACCURACY_M && isRecent(ts, now, GPS_QUIET_MS);
+export function canExtend(trail: Trail | null, fix: Fix): boolean {
+  const isNew = !trail || fix.ts > trail.lastFix.ts;
+  return isNew && isSharpEnough(fix);
+}
 
 export const stoppedForMs = ({ lastFix, movedTs }: Trail) => lastFix.ts - movedTs;
 
-export const isAdvancing = (trail: Trail | null, now: number) =>
-  isRecent(trail?.strides.at(-1)?.toTs, now, MINUTE_MS);
+export const isAdvancing = (trail: Trail | null, ts: number) =>
+  isRecent(trail?.strides.at(-1)?.toTs, ts, MINUTE_MS);
 
-const walkingSpeedMps = ({ speedMps }: Fix) =>
-  speedMps !== null && speedMps >= STOPPED_SPEED_MPS ? speedMps : 0;
+const fastFixCount = ({ fastFixes }: Trail, ts: number) =>
+  fastFixes && isRecent(fastFixes.lastTs, ts, RIDE.lastsMs) ? fastFixes.count : 0;
 
-/** 0 until the phone is clear of the anchor. */
-function strideLengthM({ anchor, reportedM }: Trail, fix: Fix): number {
-  const straightM = distanceBetweenM(anchor, fix);
-  const { leastM, timesAccuracy } =
-    walkingSpeedMps(fix) > 0 ? CONFIRMED_STRIDE : UNCONFIRMED_STRIDE;
-  if (straightM < Math.max(leastM, timesAccuracy * (fix.accuracyM ?? 0))) return 0;
+export const isRiding = (trail: Trail) =>
+  fastFixCount(trail, trail.lastFix.ts) >= RIDE.leastFastFixes;
 
-  const share = reportedM / straightM;
-  return share >= FITTING_SHARE.least && share <= FITTING_SHARE.most ? reportedM : straightM;
-}
-
-function withStride(trail: Trail, lengthM: number): Trail {
-  const { anchor, lastFix, strides } = trail;
-  const isCrawl = lengthM < STOPPED_SPEED_MPS * ((lastFix.ts - anchor.ts) / SECOND_MS);
-  const endsLongStop = !isCrawl && stoppedForMs(trail) >= LONG_STOP_MS;
-  const recent = strides.filter(({ toTs }) => isRecent(toTs, lastFix.ts, PACE_WINDOW_MS));
-  return {
-    lastFix,
-    anchor: lastFix,
-    reportedM: 0,
-    strides: [...recent, { fromTs: anchor.ts, toTs: lastFix.ts, lengthM }],
-    movedTs: isCrawl ? trail.movedTs : lastFix.ts,
-    setOffTs: endsLongStop ? lastFix.ts : trail.setOffTs,
-  };
-}
+const beginTrail = (fix: Fix): Trail => ({
+  ...beginStride(fix),
+  strides: [],
+  movedTs: fix.ts,
+  setOffTs: fix.ts,
+  fastFixes: null,
+});
 
 interface Extension {
   trail: Trail;
+  /** What the way from the last fix to this one is taken for. */
+  travel: 'onFoot' | 'ride' | 'unknown';
   addedM: number;
-  /** The length of a gap that was too long to bridge. */
-  untrackedMs?: number;
+}
+
+function afterStride(trail: Trail, fix: Fix, lengthM: number): Trail {
+  const hasMoved = !isCrawl(lengthM, trail.anchor, fix);
+  const endsLongStop = hasMoved && stoppedForMs(trail) >= LONG_STOP_MS;
+  const recent = trail.strides.filter(({ toTs }) => isRecent(toTs, fix.ts, PACE_WINDOW_MS));
+  return {
+    ...trail,
+    ...beginStride(fix),
+    strides: [...recent, { fromTs: trail.anchor.ts, toTs: fix.ts, lengthM }],
+    movedTs: hasMoved ? fix.ts : trail.movedTs,
+    setOffTs: endsLongStop ? fix.ts : trail.setOffTs,
+  };
+}
+
+/** The straight line across a walker's gap cuts the path's bends, and would pass for a slowdown. */
+function mayBeShortcut(trail: Trail, fix: Fix): boolean {
+  const gapMs = fix.ts - trail.lastFix.ts;
+  return gapMs > MINUTE_MS && isAdvancing(trail, trail.lastFix.ts);
+}
+
+function walkTo(trail: Trail, fix: Fix): Extension {
+  const setOffTs = mayBeShortcut(trail, fix) ? fix.ts : trail.setOffTs;
+  const continued = { ...trail, ...continueStride(trail, fix), setOffTs };
+  const lengthM = finishedLengthM(continued, fix);
+  if (lengthM === null) return { trail: continued, travel: 'onFoot', addedM: 0 };
+  return { trail: afterStride(continued, fix, lengthM), travel: 'onFoot', addedM: lengthM };
+}
+
+function jumpTo(trail: Trail, fix: Fix): Extension {
+  const fastFixes = { count: fastFixCount(trail, fix.ts) + 1, lastTs: fix.ts };
+  return { trail: { ...trail, ...beginStride(fix), fastFixes }, travel: 'unknown', addedM: 0 };
 }
 
 export function extendTrail(trail: Trail | null, fix: Fix): Extension {
-  const { ts, lat, lon } = fix;
-  const here = { ts, lat, lon };
-  const anchored = { lastFix: here, anchor: here, reportedM: 0 };
+  if (!trail) return { trail: beginTrail(fix), travel: 'unknown', addedM: 0 };
 
-  const gapMs = ts - (trail?.lastFix.ts ?? ts);
-  if (!trail || gapMs <= 0 || gapMs > LONGEST_GAP_MS) {
-    const fresh = { ...anchored, strides: [], movedTs: ts, setOffTs: ts };
-    return { trail: fresh, addedM: 0, untrackedMs: Math.max(0, gapMs) };
-  }
+  const gapMs = fix.ts - trail.lastFix.ts;
+  const isFast = isTooFast(trail, fix);
+  if (isFast && gapMs >= GPS_QUIET_MS) return { trail: beginTrail(fix), travel: 'ride', addedM: 0 };
+  if (gapMs > LONGEST_GAP_MS) return { trail: beginTrail(fix), travel: 'unknown', addedM: 0 };
 
-  const gapS = gapMs / SECOND_MS;
-  const straightM = distanceBetweenM(trail.lastFix, here);
-  if (straightM > IMPOSSIBLE_SPEED_MPS * gapS) {
-    return { trail: { ...trail, ...anchored }, addedM: 0 };
-  }
+  const extension = isFast ? jumpTo(trail, fix) : walkTo(trail, fix);
+  if (!isRiding(extension.trail)) return extension;
 
-  // One speed says little of a silence, so that is bridged in a straight line.
-  const reportedM =
-    trail.reportedM + (gapMs < GPS_QUIET_MS ? walkingSpeedMps(fix) * gapS : straightM);
-  const extended = { ...trail, lastFix: here, reportedM };
-  const addedM = strideLengthM(extended, fix);
-  return { trail: addedM > 0 ? withStride(extended, addedM) : extended, addedM };
+  // A ride has no pace and is no stop, so both are timed from its end.
+  const riding = { ...extension.trail, strides: [], movedTs: fix.ts, setOffTs: fix.ts };
+  return { trail: riding, travel: 'ride', addedM: 0 };
 }

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@/features/shared';
+import { type DeviceFix, SECOND_MS } from '@/features/shared';
 
 export interface Arrival {
   fixTs: number;
@@ -23,5 +23,16 @@ export function learnSkew({ skewMs, last }: ClockSkew, arrival: Arrival): ClockS
   const takenApartMs = arrival.fixTs - last.fixTs;
   const jitterMs = Math.abs(arrival.arrivedTs - last.arrivedTs - takenApartMs);
   const isFresh = jitterMs < Math.min(MOST_JITTER_MS, takenApartMs / 2);
-  return { skewMs: isFresh ? arrival.arrivedTs - arrival.fixTs : skewMs, last: arrival };
+
+  // The skew holds still through jitter, so that a fix which is delivered twice gets the same time.
+  const seemingAgeMs = arrival.arrivedTs - arrival.fixTs;
+  const hasChanged = isFresh && Math.abs(seemingAgeMs - skewMs) >= MOST_JITTER_MS;
+  return { skewMs: hasChanged ? seemingAgeMs : skewMs, last: arrival };
+}
+
+/** Dates fixes by the phone's clock. None is from the future, whatever the skew is thought to be. */
+export function onPhoneClock(fixes: DeviceFix[], skewMs: number, now: number): DeviceFix[] {
+  const newestTs = fixes.at(-1)?.ts ?? now;
+  const shiftMs = Math.min(skewMs, now - newestTs);
+  return fixes.map((fix) => ({ ...fix, ts: fix.ts + shiftMs }));
 }
