@@ -80,6 +80,20 @@ describe('on Android', () => {
     expect((await unlockAndReadHike(app)).gainM).toBeNear(75, 15);
   });
 
+  test('fixes that arrive only after unlocking still count', async () => {
+    const app = await startHikeOn('android');
+    await app.lock();
+    app.phone.isHoldingBatches = true;
+    await app.pass(CLIMB);
+    await app.unlock();
+    await app.pass({ seconds: 2 });
+
+    app.phone.isHoldingBatches = false;
+    await app.pass({ seconds: 2 });
+
+    expectWholeClimb(app.select(selectHike));
+  });
+
   test('a locked minute takes four of the jobs that the system rations, at most', async () => {
     const app = await startHikeOn('android');
     await app.lock();
