@@ -13,6 +13,7 @@ import { isTrackLive } from './utils/gps-track';
 import { overlayKnownAltitude } from './utils/known-altitude';
 import { livePressure } from './utils/pressure-gate';
 import type { Reading } from './utils/reading';
+import { readingsBefore } from './utils/recent-readings';
 
 export const selectBarometerAccess = (state: RootState) => state.altimeter.barometerAccess;
 
@@ -94,8 +95,18 @@ export const selectThisMinute = (state: RootState) => startOfMinute(selectNow(st
  */
 export const selectRecentReadings = createAppSelector(
   [(state) => state.altimeter.recentReadings, selectThisMinute],
-  (readings, minute) => {
-    const lastPast = readings.findLastIndex(({ ts }) => ts < minute + MINUTE_MS);
-    return readings.slice(0, lastPast + 1);
-  },
+  (readings, minute) => readingsBefore(readings, minute + MINUTE_MS),
+);
+
+const areSame = (a: Reading[], b: Reading[]) =>
+  a.length === b.length && a.every((reading, index) => reading === b[index]);
+
+/**
+ * The recent readings up to the start of this minute. Whatever goes through all of them starts here,
+ * so that it runs once a minute, and not for each of a hike's readings.
+ */
+export const selectEarlierReadings = createAppSelector(
+  [selectRecentReadings, selectThisMinute],
+  (readings, minute) => readingsBefore(readings, minute),
+  { memoizeOptions: { resultEqualityCheck: areSame } },
 );

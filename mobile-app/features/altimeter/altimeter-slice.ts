@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { BarometerAccess } from '@/features/shared';
 import { type Altimeter, NEW_ALTIMETER } from './utils/altimeter';
 import type { Reading } from './utils/reading';
@@ -16,6 +16,7 @@ const initialState: AltimeterState = {
   recentReadings: [],
 };
 
+// Immer walks through every new value that is not frozen yet, and these come with each sample.
 export const altimeterSlice = createSlice({
   name: 'altimeter',
   initialState,
@@ -24,10 +25,10 @@ export const altimeterSlice = createSlice({
       state.barometerAccess = payload;
     },
     altimeterChanged(state, { payload }: PayloadAction<Altimeter>) {
-      state.instrument = payload;
+      state.instrument = freeze(payload);
     },
     recentReadingsChanged(state, { payload }: PayloadAction<Reading[]>) {
-      state.recentReadings = payload;
+      state.recentReadings = freeze(payload);
     },
     offsetsZeroed(state, { payload }: PayloadAction<{ sinceTs: number }>) {
       for (const reading of state.recentReadings) {

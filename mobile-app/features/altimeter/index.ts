@@ -8,7 +8,7 @@ export * from './services/known-altitude-service';
 export * from './services/record-service';
 export type { Altitude } from './utils/altitude';
 export * from './utils/atmosphere';
-export { breathedHeight } from './utils/breathed-height';
+export { breathedHeight, breathedHeights } from './utils/breathed-height';
 export * from './utils/format-altitude';
 export * from './utils/parse-altitude';
 export * from './utils/reading';

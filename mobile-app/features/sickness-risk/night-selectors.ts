@@ -1,6 +1,6 @@
 import type { RootState } from '@/app/store-types';
 import {
-  breathedHeight,
+  breathedHeights,
   selectReading,
   selectRecentReadings,
   selectThisMinute,
@@ -21,12 +21,8 @@ export const selectEntries = createAppSelector(
     entries.filter(({ enteredTs }) => !isInFuture(enteredTs, minute + MINUTE_MS)),
 );
 
-export const selectRecentHeights = createAppSelector([selectRecentReadings], (readings) =>
-  readings.map(breathedHeight).filter((height) => height !== null),
-);
-
 const selectFirstOpenDay = createAppSelector(
-  [selectRecentHeights, selectRecordedNights],
+  [selectRecentReadings, selectRecordedNights],
   firstOpenDay,
 );
 
@@ -37,16 +33,15 @@ export const selectNewNights = createAppSelector(
   [
     selectFirstOpenDay,
     selectToday,
-    selectRecentHeights,
+    selectRecentReadings,
     selectReading,
     selectRecordedNights,
     selectEntries,
   ],
-  (firstDay, today, heights, reading, recorded, entries) => {
+  (firstDay, today, recent, reading, recorded, entries) => {
     if (firstDay === null || firstDay >= today) return NO_NIGHTS;
 
-    const here = reading && breathedHeight(reading);
-    const readings = here ? [...heights, here] : heights;
+    const readings = breathedHeights(reading ? [...recent, reading] : recent);
     return workOutNights(firstDay, today, { readings, recorded, entries });
   },
 );

@@ -1,7 +1,13 @@
-import { breathedHeight, selectHeight, selectThisMinute } from '@/features/altimeter';
+import {
+  breathedHeight,
+  breathedHeights,
+  selectEarlierReadings,
+  selectHeight,
+  selectThisMinute,
+} from '@/features/altimeter';
 import { selectActiveProfile } from '@/features/settings';
 import { createAppSelector, isInFuture, MINUTE_MS } from '@/features/shared';
-import { selectRecentHeights, selectTrip } from './night-selectors';
+import { selectTrip } from './night-selectors';
 import { assess, summarisePast } from './utils/assessment';
 import { situationOf } from './utils/situation';
 import { judgeChecks, standingCheck } from './utils/symptoms';
@@ -17,8 +23,8 @@ export const selectStandingCheck = createAppSelector(
 );
 
 const selectPast = createAppSelector(
-  [selectRecentHeights, selectTrip, selectThisMinute],
-  summarisePast,
+  [selectEarlierReadings, selectTrip, selectThisMinute],
+  (readings, trip, minute) => summarisePast(breathedHeights(readings), trip, minute),
 );
 
 export const selectAssessment = createAppSelector(

@@ -1,5 +1,5 @@
 import { uncalibratedErrorM } from './air-model';
-import { type Height, shownAltitudeM } from './reading';
+import { type Height, type Reading, shownAltitudeM } from './reading';
 
 /** No weather puts the altitude this far from the pressure altitude. */
 const DISAGREEMENT_M = 1000;
@@ -21,3 +21,6 @@ export function breathedHeight(height: Height & { isInCabin: boolean }): Height 
   const errorM = uncalibratedErrorM(baroAltM);
   return { ts, autoAltM: baroAltM, errorM, source: 'uncalibrated', altOffsetM: 0, baroAltM };
 }
+
+export const breathedHeights = (readings: Reading[]) =>
+  readings.map(breathedHeight).filter((height) => height !== null);

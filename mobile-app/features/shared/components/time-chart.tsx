@@ -8,7 +8,7 @@ import { Label } from './text';
 
 const SHORTEST_SPAN_MS = 10 * MINUTE_MS;
 
-export interface ChartPoint {
+interface ChartPoint {
   ts: number;
   value: number;
 }

@@ -1,4 +1,5 @@
 import { setKnownAltitude } from '@/features/altimeter';
+import { deleteHike, startHike, stopHike } from '@/features/hiking';
 import { runApp } from '@/test/running-app';
 import { glance, trek } from '@/test/trekking-app';
 import { selectAscentTile, selectRiskTexts } from '../risk-texts';
@@ -70,6 +71,21 @@ test('the level holds still at the same time of day as yesterday', async () => {
   }
 
   expect([...levels]).toEqual(['moderate']);
+});
+
+test('deleting today’s hike changes neither the risk nor the night', async () => {
+  const app = await trek(['1 19:00 3200', '2 19:00 3200']);
+  await app.relaunch({ hoursLater: 15, atM: 2700 });
+  await app.dispatch(startHike());
+  await app.pass({ minutes: 90, everyS: 30, upM: 600, speedMps: 1 });
+  const { id } = await app.dispatch(stopHike());
+  const { night } = app.shown();
+
+  await app.dispatch(deleteHike(id));
+  await app.relaunch();
+  await app.pass({ seconds: 1 });
+
+  expect(app.shown()).toMatchObject({ risk: 'moderate', night });
 });
 
 describe('after a night here', () => {

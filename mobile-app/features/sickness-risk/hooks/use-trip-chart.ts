@@ -1,10 +1,16 @@
 import { useCallback } from 'react';
 import type { RootState } from '@/app/store-types';
-import { breathedHeight, type Height, loadReadings, shownAltitudeM } from '@/features/altimeter';
+import {
+  breathedHeights,
+  selectRecentReadings,
+  type Height,
+  loadReadings,
+  shownAltitudeM,
+} from '@/features/altimeter';
 import { DAY_MS } from '@/features/shared';
 import { useLoaded } from '@/features/shared/hooks/use-loaded';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
-import { selectRecentHeights, selectTrip } from '../night-selectors';
+import { selectTrip } from '../night-selectors';
 import { selectAssessment, selectChecks } from '../risk-selectors';
 import { timeOn } from '../utils/day';
 import type { JudgedNight } from '../utils/limit';
@@ -22,11 +28,11 @@ const selectLimitM = (state: RootState) => {
 function useHeights(spanMs: number) {
   const load = useCallback(() => loadReadings(spanMs, spanMs / MOST_POINTS), [spanMs]);
   const stored = useLoaded(load) ?? [];
-  const newest = useAppSelector((state) => selectRecentHeights(state).at(-1));
+  const newest = useAppSelector((state) => selectRecentReadings(state).at(-1));
   if (!newest) return [];
 
-  const earlier = stored.filter(({ ts }) => ts < newest.ts).map(breathedHeight);
-  return [...earlier, newest].filter((height) => height !== null);
+  const earlier = stored.filter(({ ts }) => ts < newest.ts);
+  return breathedHeights([...earlier, newest]);
 }
 
 /** A night that the app did not record runs to 06:00, though the user may have been up before. */

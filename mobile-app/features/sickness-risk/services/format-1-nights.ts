@@ -3,7 +3,7 @@
 
 import { z } from 'zod';
 import type { AppThunk } from '@/app/store-types';
-import { breathedHeight, type Height, loadReadings, shownAltitudeM } from '@/features/altimeter';
+import { breathedHeights, type Height, loadReadings, shownAltitudeM } from '@/features/altimeter';
 import { DAY_MS, defineCheckpoint, jsonText, read, MINUTE_MS, save } from '@/features/shared';
 import { selectEntries } from '../night-selectors';
 import { writeNight } from '../repositories/night-repository';
@@ -37,7 +37,7 @@ export const migrateToNights =
     if (!isNeeded) return;
 
     const stored = await dispatch(loadReadings(TRIP_NIGHTS * DAY_MS, 10 * MINUTE_MS));
-    const readings = stored.map(breathedHeight).filter((height) => height !== null);
+    const readings = breathedHeights(stored);
 
     const entry = entryOf(await keyValue.getItem('hypso.risk'), readings);
     if (entry) dispatch(nightEntered(entry));
