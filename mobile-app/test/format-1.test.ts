@@ -1,35 +1,20 @@
-import { copyFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { openSqlDriver } from '@/dev/headless/sql-driver';
 import { loadHikeSummary, loadPastHikes, selectHike } from '@/features/hiking';
 import { selectFaults } from '@/features/shared';
-import keyValues from './fixtures/format-1/key-values.json';
 import { runApp, START_TS } from './running-app';
-import { scratchFile } from './scratch-file';
+import { copyFixture, keyValuesOf } from './stored-fixture';
 
-// The fixture is what the first release stored. It never changes: a new format adds its own.
 describe('what format 1 stored', () => {
   let app;
 
   beforeEach(async () => {
-    const path = scratchFile();
-    copyFileSync(join(__dirname, 'fixtures/format-1/hypso.db'), path);
-    const values = new Map(
-      Object.entries(keyValues).map(([key, value]) => [key, JSON.stringify(value)]),
-    );
-    app = await runApp({
-      now: START_TS + 180_000,
-      altitudeM: 3620,
-      sql: openSqlDriver(path),
-      values,
-    });
+    app = await runApp({ now: START_TS + 180_000, altitudeM: 3620, ...copyFixture('format-1') });
   });
 
   test('opens without a fault', () => {
     expect(app.select(selectFaults)).toEqual([]);
   });
 
-  const unchanged = Object.entries(keyValues).filter(([key]) => key !== 'hypso.risk');
+  const unchanged = Object.entries(keyValuesOf('format-1')).filter(([key]) => key !== 'hypso.risk');
 
   test.each(unchanged)('gives back all of %s', (key, value) => {
     expect(app.store.getState()[key.replace('hypso.', '')]).toMatchObject(value);
