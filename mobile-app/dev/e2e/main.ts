@@ -7,8 +7,10 @@ import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import sirv from 'sirv';
 import { launchBrowser } from './browser';
+import { CORE_JOURNEYS, STORY_JOURNEYS } from './core-journeys';
 import { startDevBackend } from './dev-backend';
-import { walkJourneys } from './journeys';
+import { PLAIN_JOURNEYS } from './plain-journeys';
+import { createVisitor } from './visitor';
 
 const DEV = join(__dirname, '..');
 const PICTURES = join(DEV, '../../docs/pictures');
@@ -20,7 +22,9 @@ async function visit(browser: Browser, appUrl: string, backendUrl: string) {
   const page = await browser.newPage({
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
-    timezoneId: 'Europe/Zurich',
+    locale: 'en-GB',
+    // The pictures are of a trek in Nepal.
+    timezoneId: 'Asia/Kathmandu',
   });
   const errors: Error[] = [];
   page.on('pageerror', (error) => errors.push(error));
@@ -34,7 +38,7 @@ async function visit(browser: Browser, appUrl: string, backendUrl: string) {
   );
   await page.goto(appUrl);
 
-  await walkJourneys(page, async (name) => {
+  const visitor = createVisitor(page, async (name) => {
     if (!options.pictures) return;
     await page.mouse.move(0, 0);
     await page.screenshot({
@@ -42,6 +46,11 @@ async function visit(browser: Browser, appUrl: string, backendUrl: string) {
       style: '[data-testid^=simulator] { display: none }',
     });
   });
+  const journeys = Object.entries({ ...CORE_JOURNEYS, ...PLAIN_JOURNEYS, ...STORY_JOURNEYS });
+  for (const [name, walk] of journeys) {
+    await walk(visitor);
+    console.log(`ok: ${name}`);
+  }
   if (errors.length > 0) throw new AggregateError(errors, 'The app threw.');
 }
 
