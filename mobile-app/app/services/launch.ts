@@ -39,19 +39,21 @@ const catchUpOnline = (): AppThunk => (dispatch, getState) => {
   void dispatch(verifyEntitlement());
 };
 
-/** Resolves once the user has waited long enough. With no screen, nobody is waiting. */
-const runOutOfPatience =
-  (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { clock, lifecycle }) =>
-    new Promise((resolve) => {
+/** Live readings and SOS must not depend on storage. With no screen, nobody is kept waiting. */
+const waitBriefly =
+  (restored: Promise<void>): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { clock, lifecycle }) => {
+    const timedOut = new Promise<'timedOut'>((resolve) => {
       let waitedS = 0;
       clock.startTicking(() => {
         if (lifecycle.isInFront()) waitedS += 1;
-        if (waitedS < LONGEST_WAIT_FOR_STORAGE_S) return;
-        dispatch(faultFound('storageSilent'));
-        resolve();
+        if (waitedS >= LONGEST_WAIT_FOR_STORAGE_S) resolve('timedOut');
       });
     });
+    const outcome = await Promise.race([restored, timedOut]);
+    clock.stopTicking();
+    if (outcome === 'timedOut') dispatch(faultFound('storageSilent'));
+  };
 
 export const launch =
   (subscribe: AppStore['subscribe']): AppThunk<Promise<void>> =>
@@ -59,10 +61,8 @@ export const launch =
     dispatch(timePassed(clock.now()));
     dispatch(localeRead(system.getLocale()));
 
-    // Live readings and SOS must not depend on storage.
     const restored = dispatch(restoreEverything(subscribe));
-    await Promise.race([restored, dispatch(runOutOfPatience())]);
-    clock.stopTicking();
+    await dispatch(waitBriefly(restored));
     dispatch(becameReady(build));
 
     lifecycle.onChange((isInFront) => void dispatch(isInFront ? comeToFront() : leaveFront()));

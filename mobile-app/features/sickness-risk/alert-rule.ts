@@ -3,9 +3,9 @@ import { type AlertRule, selectLatestAlerts } from '@/features/alerts';
 import { formatAltitude, selectAltimeter, selectAltitude } from '@/features/altimeter';
 import { selectActiveProfile, selectUnits } from '@/features/settings';
 import { selectNow } from '@/features/shared';
-import { selectEntries, selectLastWeeksHighM, selectToday } from './night-selectors';
+import { selectEntries, selectLastWeeksHighM, selectToday, selectTrip } from './night-selectors';
 import { selectAssessment } from './risk-selectors';
-import { describeLimit } from './utils/advice';
+import { describeGuessedLimit, describeLimit } from './utils/advice';
 import { dayOf, EVENING_HOUR, timeOn } from './utils/day';
 import { isOver, SLACK_M } from './utils/night';
 import { assessRisk, rankOf } from './utils/risk';
@@ -50,9 +50,14 @@ export const altitudeRiskRule: AlertRule = (state) => {
 
   const units = selectUnits(state);
   const where = formatAltitude({ altitudeM: assessment.altitudeM, errorM }, units);
+  const isLastNightKnown = selectTrip(state).lastNight.basis !== 'unrecorded';
+  const advice = isLastNightKnown
+    ? describeLimit(assessment.limitM, units)
+    : describeGuessedLimit(assessment.limitM, units);
   return {
     value: rank,
-    message: `${LEVEL_NAMES[assessment.level]} at ${where}. ${describeLimit(assessment.limitM, units)}`,
+    // It names the level that the screen shows, which may be higher than the one that is sure.
+    message: `${LEVEL_NAMES[assessment.level]} at ${where}. ${advice}`,
     news: selectHasBeenTold(state, rank) ? 'old' : 'fresh',
   };
 };

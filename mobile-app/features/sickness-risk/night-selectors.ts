@@ -1,6 +1,7 @@
 import type { RootState } from '@/app/store-types';
 import {
   breathedHeights,
+  selectEarlierReadings,
   selectReading,
   selectRecentReadings,
   selectThisMinute,
@@ -8,6 +9,7 @@ import {
 import { createAppSelector, isInFuture, MINUTE_MS } from '@/features/shared';
 import { dayOf, WEEK_DAYS } from './utils/day';
 import type { RecordedNight } from './utils/night';
+import { withLatestCalibration } from './utils/rough-nights';
 import { tripUpTo } from './utils/trip';
 import { firstOpenDay, workOutNights } from './utils/work-out-nights';
 
@@ -47,8 +49,8 @@ export const selectNewNights = createAppSelector(
 );
 
 const selectAllRecorded = createAppSelector(
-  [selectRecordedNights, selectNewNights],
-  (stored, fresh) => [...stored, ...fresh],
+  [selectRecordedNights, selectNewNights, selectEarlierReadings],
+  (stored, fresh, readings) => withLatestCalibration([...stored, ...fresh], readings),
 );
 
 export const selectTrip = createAppSelector(

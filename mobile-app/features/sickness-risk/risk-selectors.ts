@@ -8,7 +8,7 @@ import {
 import { selectActiveProfile } from '@/features/settings';
 import { createAppSelector, isInFuture, MINUTE_MS } from '@/features/shared';
 import { selectTrip } from './night-selectors';
-import { assess, summarisePast } from './utils/assessment';
+import { assess, latestHeight, summarisePast } from './utils/assessment';
 import { situationOf } from './utils/situation';
 import { judgeChecks, standingCheck } from './utils/symptoms';
 
@@ -31,7 +31,7 @@ export const selectAssessment = createAppSelector(
   [selectHeight, selectPast, selectActiveProfile, selectStandingCheck],
   (height, past, profile, check) => {
     const here = height && breathedHeight(height);
-    return here && assess(here, past, profile, check !== null);
+    return here && assess(latestHeight(here, past.trip.lastNight), past, profile, check !== null);
   },
 );
 

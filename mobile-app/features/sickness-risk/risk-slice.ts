@@ -27,9 +27,12 @@ export const riskSlice = createSlice({
       const others = state.entries.filter(({ day }) => day !== entry.day);
       state.entries = [...others, entry].slice(-TRIP_NIGHTS);
     },
-    checksAdded(state, { payload: checks }: PayloadAction<SymptomCheck[]>) {
-      const others = state.checks.filter(({ id }) => !checks.some((check) => check.id === id));
-      state.checks = [...others, ...checks].sort((a, b) => a.ts - b.ts);
+    checksRestored(state, { payload: stored }: PayloadAction<SymptomCheck[]>) {
+      const unstored = state.checks.filter(({ id }) => !stored.some((check) => check.id === id));
+      state.checks = [...stored, ...unstored];
+    },
+    checkMade(state, { payload: check }: PayloadAction<SymptomCheck>) {
+      state.checks.push(check);
     },
     checkDeleted(state, { payload: id }: PayloadAction<string>) {
       state.checks = state.checks.filter((check) => check.id !== id);
@@ -43,4 +46,5 @@ export const savedRisk = {
   schema: z.object({ entries: z.array(nightEntrySchema) }),
 };
 
-export const { nightsRecorded, nightEntered, checksAdded, checkDeleted } = riskSlice.actions;
+export const { nightsRecorded, nightEntered, checksRestored, checkMade, checkDeleted } =
+  riskSlice.actions;

@@ -19,11 +19,11 @@ import {
   selectSituation,
   selectStandingCheck,
 } from './risk-selectors';
-import { adviceFor, sentenceFor } from './utils/advice';
+import { adviceFor, describeLimit, sentenceFor } from './utils/advice';
 import { WEEK_DAYS } from './utils/day';
-import { isOver, isSure } from './utils/night';
+import { isAssumed, isOver, isSure } from './utils/night';
 import { LOW_FROM_M } from './utils/risk';
-import { SEE_A_DOCTOR, stepsFor, VERDICT_SENTENCES } from './utils/symptom-wording';
+import { AFTER_EMERGENCY, stepsFor, VERDICT_SENTENCES } from './utils/symptom-wording';
 import { describeAssumption, describeReason, LEVEL_NAMES } from './utils/wording';
 
 const CHECK_AGAIN_AFTER_MS = 12 * HOUR_MS;
@@ -40,11 +40,22 @@ const selectHadEmergency = (state: RootState) =>
     ({ verdict, ts }) => verdict === 'goDown' && isRecent(ts, selectNow(state), WEEK_DAYS * DAY_MS),
   );
 
-function selectSentence(state: RootState): string | null {
-  const check = selectStandingCheck(state);
-  if (check) return VERDICT_SENTENCES[check.verdict];
-  if (selectHadEmergency(state)) return SEE_A_DOCTOR;
+function selectSymptomSentence(state: RootState): string | null {
+  const verdict = selectStandingCheck(state)?.verdict;
+  if (verdict === 'goDown' || verdict === 'worseAtRest') return VERDICT_SENTENCES[verdict];
+  if (selectHadEmergency(state)) return AFTER_EMERGENCY;
+  if (!verdict) return null;
 
+  // Above the limit, "sleep no higher" would read as leave to sleep here.
+  const assessment = selectAssessment(state);
+  const isLastNightKnown = selectTrip(state).lastNight.basis !== 'unrecorded';
+  if (assessment && isLastNightKnown && isOver(assessment.altitudeM, assessment.limitM)) {
+    return `With symptoms, go no higher. ${describeLimit(assessment.limitM, selectUnits(state))}`;
+  }
+  return VERDICT_SENTENCES[verdict];
+}
+
+function selectSituationSentence(state: RootState): string | null {
   const assessment = selectAssessment(state);
   const situation = selectSituation(state);
   return assessment && situation && sentenceFor(situation, assessment.limitM, selectUnits(state));
@@ -71,8 +82,7 @@ function selectAssumption(state: RootState): string | null {
   if (!assessment) return null;
 
   const { lastNight } = selectTrip(state);
-  const isLimitAssumed =
-    lastNight.basis === 'assumed' && isOver(assessment.altitudeM, assessment.limitM);
+  const isLimitAssumed = isAssumed(lastNight) && isOver(assessment.altitudeM, assessment.limitM);
   const night = assessment.assumedNight ?? (isLimitAssumed ? lastNight : null);
   return night && describeAssumption(night, selectUnits(state));
 }
@@ -83,7 +93,7 @@ export function selectRiskTexts(state: RootState) {
     level: assessment?.level ?? null,
     name: assessment ? LEVEL_NAMES[assessment.level] : DASH,
     reason: selectReason(state),
-    sentence: selectSentence(state),
+    sentence: selectSymptomSentence(state) ?? selectSituationSentence(state),
     isEmergency: selectStandingCheck(state)?.verdict === 'goDown',
     assumption: selectAssumption(state),
     reminder: selectReminder(state),
@@ -100,9 +110,11 @@ export function selectRiskCardTexts(state: RootState) {
 
 export function selectAdvice(state: RootState): string[] {
   const check = selectStandingCheck(state);
+  const isAfterEmergency = check?.verdict !== 'goDown' && selectHadEmergency(state);
+  if (isAfterEmergency) return adviceFor('goingDown', selectUnits(state));
   if (check) return stepsFor(check.verdict, selectUnits(state));
 
-  const situation = selectHadEmergency(state) ? 'goingDown' : selectSituation(state);
+  const situation = selectSituation(state);
   return situation ? adviceFor(situation, selectUnits(state)) : [];
 }
 

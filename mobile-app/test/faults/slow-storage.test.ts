@@ -3,7 +3,7 @@ import { setKnownAltitude } from '@/features/altimeter';
 import { selectFix } from '@/features/position';
 import { selectFaults, selectIsReady } from '@/features/shared';
 import { runApp } from '../running-app';
-import { trek } from '../trekking-app';
+import { evenings, trek } from '../trekking-app';
 import { stallStorage } from './broken-storage';
 
 /** Resolves, once the app has stopped waiting, to a way to let SQLite answer. */
@@ -79,4 +79,19 @@ test('a read that fails at launch is tried again', async () => {
   await app.pass({ seconds: 5 });
 
   expect(app.shown().night.lastM).toBeNear(2600, 1);
+});
+
+test('no risk alert is judged from a record that is only half restored', async () => {
+  const app = await trek([...evenings(2800, 3250, 3700, 3700, 4150), '6 07:00 4150']);
+  const { sql } = app.phone;
+  const never = new Promise(() => {});
+  app.phone.sql = {
+    ...sql,
+    all: (query, params) => (query.includes('nights') ? never : sql.all(query, params)),
+  };
+
+  void app.relaunch({ hoursLater: 7, atM: 4550 });
+  for (let second = 0; second < 20; second++) await app.pass({ seconds: 1 });
+
+  expect([app.shown().risk, app.alerts()]).toEqual(['high', []]);
 });

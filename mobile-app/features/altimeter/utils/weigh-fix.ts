@@ -14,9 +14,9 @@ export const ERROR_MEMORY_S = 40;
 const HALF_WEIGHT_INNOVATION = 1.8;
 const DISAGREEING_INNOVATION = 3;
 
-// A fix speaks for the time since the one before, up to a minute. After a long break it speaks
-// only for its own second.
-const LONGEST_SAY_S = 60;
+// A fix earns or spends trust for the time since the one before, up to a minute. After a long break
+// it covers only its own second.
+const LONGEST_COVERED_S = 60;
 const LONG_BREAK_S = 10 * 60;
 
 interface Weighing<Name extends string> {
@@ -46,8 +46,8 @@ export function weighFix<Name extends string>({
   const innovation = normalizedInnovation(estimate, measurement);
   const isAgreed = innovation < DISAGREEING_INNOVATION;
 
-  const sayS = gapS > LONG_BREAK_S ? 1 : Math.min(gapS, LONGEST_SAY_S);
-  const trustLeftS = isAgreed ? trustS + sayS : trustS - sayS;
+  const coveredS = gapS > LONG_BREAK_S ? 1 : Math.min(gapS, LONGEST_COVERED_S);
+  const trustLeftS = isAgreed ? trustS + coveredS : trustS - coveredS;
   if (trustLeftS < 0) {
     return { estimate: reinitialize(estimate, measurement), trustS: 0, isAgreed: true };
   }

@@ -48,6 +48,16 @@ test.each([
     [...evenings(2600, 3050, 3400), '4 07:00 3400', '4 19:00 500', '11 16:00 3400'],
     2800,
   ],
+  [
+    'weeks with the app closed earn nothing',
+    ['1 19:00 3600', '2 07:00 3600', '15 19:00 3600', '16 06:00 3600'],
+    3600,
+  ],
+  [
+    'a day with the app closed loses nothing',
+    ['1 14:00 2700', '2 14:00 3200', '4 14:00 3600'],
+    3700,
+  ],
 ])('%s', async (_title, glances, limitM) => {
   expect((await trek(glances)).shown().night.limitM).toBeNear(limitM, 1);
 });

@@ -1,4 +1,5 @@
 import { array, assert, asyncProperty, integer, record } from 'fast-check';
+import { runApp } from '@/test/running-app';
 import { setTimeZone } from '@/test/time-zone';
 import { evenings, glance, trek } from '@/test/trekking-app';
 import { selectToday, selectTrip } from '../night-selectors';
@@ -63,6 +64,18 @@ test('a rough morning reading does not undercut a sharp evening one', async () =
   expect(app.shown().night.lastM).toBeNear(3400, 1);
 });
 
+test('a night that GPS never reached is placed once the altitude is calibrated', async () => {
+  const app = await runApp({ altitudeM: 3400, warmerC: -15, seaLevelHpa: 1003 });
+  await app.pass({ seconds: 20, fix: null });
+  await app.relaunch({ hoursLater: 16 });
+  await app.pass({ seconds: 12, fix: null });
+  expect(app.shown().night.lastM).toBeGreaterThan(3600);
+
+  await app.pass({ seconds: 60 });
+
+  expect(app.shown().night.lastM).toBeNear(3400, 1);
+});
+
 test('a night is worked out while the app stays open across 04:00', async () => {
   const app = await trek(['1 23:50 3000']);
 
@@ -105,6 +118,15 @@ describe('the user’s entry', () => {
     await app.dispatch(enterLastNight(500));
 
     expect(app.shown().night.limitM).toBe(2800);
+  });
+
+  test('outranks an older altitude while the sensors are silent', async () => {
+    const app = await trek(['1 19:00 2900', '2 08:00 2900'], { barometerAccess: 'missing' });
+    await app.relaunch({ hoursLater: 22 });
+
+    await app.dispatch(enterLastNight(3600));
+
+    expect(app.shown().risk).toBe('moderate');
   });
 
   test('has expired if it is dated in the future', async () => {

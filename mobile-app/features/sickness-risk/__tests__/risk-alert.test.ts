@@ -72,6 +72,12 @@ test('the alert names the limit, in the present units', async () => {
   });
 });
 
+test('on a fresh install it does not take a night at sea level for granted', async () => {
+  const app = await trek(['1 08:30 4400', '1 10:00 4620']);
+
+  expect(app.strip().altitudeRisk).toMatch(/Unless you slept high last night/);
+});
+
 test('it does not repeat', async () => {
   const app = await trek(['1 20:00 1600', '2 11:00 3400']);
 

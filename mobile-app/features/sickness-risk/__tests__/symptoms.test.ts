@@ -2,50 +2,72 @@ import { evenings, glance, trek } from '@/test/trekking-app';
 import { selectChecks } from '../risk-selectors';
 import { selectRiskTexts } from '../risk-texts';
 import { checkSymptoms, deleteCheck } from '../services/symptom-service';
-import { NO_SYMPTOMS, RED_FLAGS, verdictOn } from '../utils/symptoms';
+import { judgeChecks, NO_SYMPTOMS, RED_FLAGS } from '../utils/symptoms';
 
 const having = (symptoms) => ({ ...NO_SYMPTOMS, ...symptoms });
 
+/** The verdict on the last of these checks, which are at one time and height unless they say otherwise. */
+const verdictAfter = (...checks) =>
+  judgeChecks(checks.map((check) => having({ ts: 0, altitudeM: 4000, ...check }))).at(-1).verdict;
+
 test.each(RED_FLAGS)('the red flag %s alone means go down', (flag) => {
-  expect(verdictOn(having({ [flag]: true }))).toBe('goDown');
+  expect(verdictAfter({ [flag]: true })).toBe('goDown');
 });
 
+const THREE = { headache: 2, dizziness: 1 };
+
 test.each([
-  ['one severe symptom means go down', { stomach: 3 }, undefined, 'goDown'],
+  ['one severe symptom means go down', [{ stomach: 3 }], 'goDown'],
+  ['a total of 6 means go no higher', [{ headache: 2, stomach: 2, tiredness: 2 }], 'goNoHigher'],
+  ['a first total of 5 means sleep no higher', [{ ...THREE, stomach: 2 }], 'sleepNoHigher'],
   [
-    'a total of 6 means go no higher',
-    { headache: 2, stomach: 2, tiredness: 2 },
-    undefined,
+    'a total of 3 that got worse on a climb means go no higher',
+    [{ headache: 2, altitudeM: 3600 }, THREE],
     'goNoHigher',
   ],
+  ['a total of 3 that got worse at rest means going down', [{ headache: 2 }, THREE], 'worseAtRest'],
+  ['an unchanged total does not soften the advice', [{}, THREE, THREE], 'goNoHigher'],
   [
-    'a first total of 5 means sleep no higher',
-    { headache: 2, stomach: 2, tiredness: 1 },
-    undefined,
+    'a total of 3 that is better means sleep no higher',
+    [{ ...THREE, stomach: 2 }, THREE],
     'sleepNoHigher',
   ],
   [
-    'a total of 3 that has got worse means go no higher',
-    { headache: 2, dizziness: 1 },
-    { headache: 2 },
-    'goNoHigher',
-  ],
-  [
-    'a total of 3 that is no worse means sleep no higher',
-    { headache: 2, dizziness: 1 },
-    { headache: 1, stomach: 2 },
+    'a total of 2 that got worse means sleep no higher',
+    [{ headache: 1 }, { headache: 2 }],
     'sleepNoHigher',
   ],
-  [
-    'a total of 2 that has got worse means sleep no higher',
-    { headache: 2 },
-    { headache: 1 },
-    'sleepNoHigher',
-  ],
-  ['any symptom counts, even without a headache', { tiredness: 1 }, undefined, 'sleepNoHigher'],
-  ['no symptom is no all-clear', {}, undefined, 'noneYet'],
-])('%s', (_title, symptoms, before, verdict) => {
-  expect(verdictOn(having(symptoms), before && having(before))).toBe(verdict);
+  ['any symptom counts, even without a headache', [{ tiredness: 1 }], 'sleepNoHigher'],
+  ['no symptom is no all-clear', [{}], 'noneYet'],
+])('%s', (_title, checks, verdict) => {
+  expect(verdictAfter(...checks)).toBe(verdict);
+});
+
+test('with symptoms after a night at sea level, the limit is 2,500 m', async () => {
+  const app = await trek(evenings(10, 3400));
+
+  await app.dispatch(checkSymptoms(having({ headache: 1 })));
+
+  expect(app.shown().night.limitM).toBe(2500);
+});
+
+test('danger signs stand through a night that is below 2,500 m but no lower', async () => {
+  const app = await trek(['1 22:00 2450']);
+  await app.dispatch(checkSymptoms(having({ hasWetCough: true })));
+
+  await glance(app, '2 05:00 2450');
+
+  expect(app.select(selectRiskTexts).isEmergency).toBe(true);
+});
+
+test('symptoms stand through a night that is only assumed from the valley before', async () => {
+  const app = await trek(['1 09:00 1800'], { barometerAccess: 'missing' });
+  await app.relaunch({ hoursLater: 13 });
+  await app.dispatch(checkSymptoms(having({ hasWetCough: true })));
+
+  await app.relaunch({ hoursLater: 7 });
+
+  expect(app.select(selectRiskTexts).isEmergency).toBe(true);
 });
 
 describe('a check at 3,300 m, after a night at 3,000 m,', () => {
@@ -74,6 +96,12 @@ describe('a check at 3,300 m, after a night at 3,000 m,', () => {
     await glance(app, '3 15:00 2700');
 
     expect(app.shown().night.limitM).toBeNear(2700, 1);
+  });
+
+  test('does not read as leave to sleep up here', async () => {
+    expect(sentence(await report({ headache: 1 }))).toBe(
+      'With symptoms, go no higher. Come back below 3,000 m to sleep.',
+    );
   });
 
   test('leads the card even on low ground', async () => {
@@ -112,12 +140,14 @@ describe('a check at 3,300 m, after a night at 3,000 m,', () => {
     expect(sentence(app)).toBe('Tonight, sleep no higher than 3,500 m.');
   });
 
-  test('with danger signs that have since cleared gives no leave to climb', async () => {
+  test('with danger signs that have since eased gives no leave to climb', async () => {
     const app = await report({ isConfused: true });
 
-    await app.dispatch(checkSymptoms(NO_SYMPTOMS));
+    await app.dispatch(checkSymptoms(having({ headache: 1 })));
 
-    expect(sentence(app)).toBe('Do not go up again before you have seen a doctor.');
+    expect(sentence(app)).toBe(
+      'After danger signs, get down and see a doctor before you go up again.',
+    );
   });
 
   test('leaves no trace once it is deleted', async () => {

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { RootState } from '@/app/store-types';
 import { SPACE } from '@/constants/layout';
+import { selectAltitude } from '@/features/altimeter';
 import { AltitudeForm } from '@/features/altimeter/components/altitude-form';
 import { selectUnits } from '@/features/settings';
 import { formatRoundLength } from '@/features/shared';
@@ -8,10 +10,15 @@ import { Button } from '@/features/shared/components/button';
 import { Dialog } from '@/features/shared/components/dialog';
 import { useAppDispatch, useAppSelector } from '@/features/shared/hooks/use-store';
 import { selectTrip } from '../night-selectors';
-import { selectAssessment } from '../risk-selectors';
 import { enterNight } from '../services/night-service';
 import { LAST_NIGHT_QUESTION } from '../utils/advice';
+import { isAssumed } from '../utils/night';
 import { formatNight } from '../utils/wording';
+
+function selectHereM(state: RootState) {
+  const altitude = selectAltitude(state);
+  return altitude?.isLive && !altitude.isInCabin ? Math.round(altitude.altitudeM) : undefined;
+}
 
 interface NightDialogProps {
   day: number;
@@ -22,7 +29,7 @@ export function NightDialog({ day, onClose }: NightDialogProps) {
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
   const { nights, lastNight } = useAppSelector(selectTrip);
-  const hereM = useAppSelector((state) => selectAssessment(state)?.altitudeM);
+  const hereM = useAppSelector(selectHereM);
   const [isTyping, setIsTyping] = useState(false);
 
   const night = nights.find((candidate) => candidate.day === day);
@@ -35,7 +42,7 @@ export function NightDialog({ day, onClose }: NightDialogProps) {
 
   const choices = (
     <>
-      {night?.basis === 'assumed' && (
+      {night && isAssumed(night) && (
         <Button
           kind="tonal"
           label={`At ${formatRoundLength(night.altitudeM, units)}, as assumed`}

@@ -24,6 +24,7 @@ export function SymptomResult({ check, onSos, onDone }: SymptomResultProps) {
 
   const looks = {
     goDown: { icon: 'arrow-down-bold-circle', accent: danger, ground: dangerTint },
+    worseAtRest: { icon: 'arrow-down-bold-circle', accent: caution, ground: cautionTint },
     goNoHigher: { icon: 'hand-back-right', accent: caution, ground: cautionTint },
     sleepNoHigher: { icon: 'bed', accent: caution, ground: cautionTint },
     noneYet: { icon: 'eye-outline', accent: mutedText, ground: surface },

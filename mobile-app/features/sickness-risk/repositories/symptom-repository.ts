@@ -1,8 +1,9 @@
 import { insert, type Query, type Statement } from '@/features/shared';
 import { type SymptomCheck, symptomCheckSchema } from '../utils/symptoms';
 
+/** In the order in which they were made, which a wrong clock cannot upset. */
 export const allChecks: Query<SymptomCheck> = {
-  sql: 'SELECT * FROM symptomChecks ORDER BY ts',
+  sql: 'SELECT * FROM symptomChecks ORDER BY rowid',
   params: [],
   row: symptomCheckSchema,
 };

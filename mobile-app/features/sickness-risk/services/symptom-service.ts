@@ -3,7 +3,7 @@ import type { AppThunk } from '@/app/store-types';
 import { selectAltitude } from '@/features/altimeter';
 import { read, save, selectNow } from '@/features/shared';
 import { allChecks, deleteCheckById, insertCheck } from '../repositories/symptom-repository';
-import { checkDeleted, checksAdded } from '../risk-slice';
+import { checkDeleted, checkMade, checksRestored } from '../risk-slice';
 import type { Answers } from '../utils/symptoms';
 
 /** The check counts at once, whatever storage does. Resolves to whether it was stored. */
@@ -13,7 +13,7 @@ export const checkSymptoms =
     const altitude = selectAltitude(getState());
     const altitudeM = altitude?.isLive ? altitude.altitudeM : null;
     const check = { ...answers, id: nanoid(), ts: selectNow(getState()), altitudeM };
-    dispatch(checksAdded([check]));
+    dispatch(checkMade(check));
     return dispatch(save(insertCheck(check)));
   };
 
@@ -25,5 +25,5 @@ export const deleteCheck =
   };
 
 export const restoreChecks = (): AppThunk<Promise<void>> => async (dispatch) => {
-  dispatch(checksAdded(await dispatch(read(allChecks))));
+  dispatch(checksRestored(await dispatch(read(allChecks))));
 };

@@ -7,6 +7,9 @@ export const LAST_NIGHT_QUESTION = 'Where did you sleep last night?';
 export const describeLimit = (limitM: number, units: Units) =>
   `Come back below ${formatRoundLength(limitM, units)} to sleep.`;
 
+export const describeGuessedLimit = (limitM: number, units: Units) =>
+  `Unless you slept high last night, come back below ${formatRoundLength(limitM, units)} to sleep.`;
+
 /** The one sentence that leads the risk card and Altitude Safety. Low ground needs none. */
 export function sentenceFor(situation: Situation, limitM: number, units: Units): string | null {
   const limit = formatRoundLength(limitM, units);

@@ -9,7 +9,7 @@ import {
   tellingReadings,
 } from './ascent';
 import { tonightsLimitM } from './limit';
-import { isSure, type Night, riseFromM } from './night';
+import { isEntered, isSure, type Night, riseFromM } from './night';
 import { assessRisk, rankOf, type Risk } from './risk';
 import type { Trip } from './trip';
 
@@ -28,17 +28,30 @@ export function summarisePast(readings: Height[], trip: Trip, now: number): Past
   const ofLastDay = tellingReadings(readings, dayAgoTs);
 
   // The user's word on last night takes the place of the guess that they started at sea level.
-  const isAnswered = lastNight.basis === 'entered' || lastNight.basis === 'home';
-  const guessedNights = isAnswered ? nights.filter(({ basis }) => basis !== 'unrecorded') : nights;
+  const sureAndAssumed = isEntered(lastNight)
+    ? nights.filter(({ basis }) => basis !== 'unrecorded')
+    : nights;
   return {
     trip,
     sureDay: findLowPoints(ofLastDay, nights.filter(isSure), dayAgoTs),
-    assumedDay: findLowPoints(ofLastDay, guessedNights, dayAgoTs),
+    assumedDay: findLowPoints(ofLastDay, sureAndAssumed, dayAgoTs),
     sinceLastNight: findLowPoints(
       tellingReadings(readings, lastNight.toTs),
       [lastNight],
       lastNight.toTs,
     ),
+  };
+}
+
+/** While the sensors are silent, a night that the user has entered since is the later word. */
+export function latestHeight(sensed: Height, lastNight: Night): Height {
+  if (!isEntered(lastNight) || sensed.ts >= lastNight.fromTs) return sensed;
+  return {
+    ...sensed,
+    ts: lastNight.toTs,
+    autoAltM: lastNight.altitudeM,
+    altOffsetM: 0,
+    baroAltM: null,
   };
 }
 
@@ -62,7 +75,8 @@ export function assess(
 ): Assessment {
   const altitudeM = shownAltitudeM(here);
   const sureAscentM = ascentFromM(past.sureDay, here);
-  const lowestSinceLastNightM = altitudeM - ascentFromM(past.sinceLastNight, here);
+  const aboveTodaysLowM = ascentFromM(past.sinceLastNight, here);
+  const lowestSinceLastNightM = altitudeM - aboveTodaysLowM;
   const sure: Assessment = {
     ...assessRisk(altitudeM, sureAscentM, profile),
     altitudeM,

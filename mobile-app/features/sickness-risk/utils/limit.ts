@@ -2,6 +2,7 @@
 
 import { WEEK_DAYS } from './day';
 import { isOver, isSure, type Night } from './night';
+import { LOW_FROM_M } from './risk';
 
 /** A first night this high is a low risk, even from sea level. */
 export const ALWAYS_ALLOWED_M = 2800;
@@ -23,9 +24,10 @@ const allowanceM = ({ altitudeM, allowedM }: JudgedNight) =>
 
 /** What the night after these is allowed. One low night does not undo a week's adjustment. */
 export function allowedAfter(nights: JudgedNight[]): number {
-  const lastNight = nights.slice(-1);
-  const sureOfLastWeek = nights.slice(-WEEK_DAYS).filter(isSure);
-  return Math.max(ALWAYS_ALLOWED_M, ...[...lastNight, ...sureOfLastWeek].map(allowanceM));
+  // Weeks with the app closed may have been spent anywhere, so they earn nothing.
+  const lastWeek = nights.slice(-WEEK_DAYS).filter(({ basis }) => basis !== 'closed');
+  const earning = [...lastWeek.filter(isSure), ...lastWeek.slice(-1)];
+  return Math.max(ALWAYS_ALLOWED_M, ...earning.map(allowanceM));
 }
 
 export function isRestDue(nights: Night[]): boolean {
@@ -61,6 +63,6 @@ export function tonightsLimitM({
   limitM = Math.max(limitM, lowestSinceLastNightM);
   if (!hasSymptoms) return limitM;
 
-  limitM = Math.min(limitM, hereM);
-  return lastNight.basis === 'unrecorded' ? limitM : Math.min(limitM, lastNight.altitudeM);
+  // A night below 2,500 m is low enough for anyone.
+  return Math.min(limitM, hereM, Math.max(lastNight.altitudeM, LOW_FROM_M));
 }

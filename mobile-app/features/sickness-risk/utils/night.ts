@@ -48,13 +48,23 @@ export interface Place {
 
 export interface Night extends Place {
   day: number;
-  /** An `unrecorded` night lies before the first reading, and is taken to be at sea level. */
-  basis: 'home' | 'entered' | 'seen' | 'assumed' | 'unrecorded';
+  /**
+   * - `home`, `entered`: the user said so.
+   * - `seen`: the readings show it.
+   * - `assumed`: they only suggest it.
+   * - `closed`: it is assumed, and the app was closed all that day.
+   * - `unrecorded`: it lies before the first reading, and is taken to be at sea level.
+   */
+  basis: 'home' | 'entered' | 'seen' | 'assumed' | 'closed' | 'unrecorded';
   fromTs: number;
   toTs: number;
 }
 
-export const isSure = ({ basis }: Night) => basis !== 'assumed' && basis !== 'unrecorded';
+export const isEntered = ({ basis }: Night) => basis === 'home' || basis === 'entered';
+
+export const isSure = (night: Night) => isEntered(night) || night.basis === 'seen';
+
+export const isAssumed = ({ basis }: Night) => basis === 'assumed' || basis === 'closed';
 
 export const riseFromM = (place: Place, here: Height) =>
   place.height ? riseBetweenM(place.height, here) : shownAltitudeM(here) - place.altitudeM;

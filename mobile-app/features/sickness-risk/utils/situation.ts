@@ -22,8 +22,8 @@ export type Situation =
 
 const WELL_BELOW_M = 500;
 
-/** Guidelines rate a first night up to here a moderate risk, and a higher one high. */
-const HIGHEST_FIRST_NIGHT_M = 3500;
+/** Guidelines rate a night up to here no more than a moderate risk, even straight from sea level. */
+const MODERATE_NIGHT_M = 3500;
 
 /** From then on, whoever is still high may well be staying for the night. */
 const LATE_HOUR = 15;
@@ -31,12 +31,14 @@ const LATE_HOUR = 15;
 /** Huts are where they are, and one rest day makes up for one step too many. */
 function canRestMakeUp({ altitudeM, limitM }: Assessment, { lastNight }: Trip): boolean {
   if (wasTooHigh(lastNight)) return false;
-  return altitudeM <= HIGHEST_FIRST_NIGHT_M || !isOver(altitudeM, limitM + NIGHTLY_STEP_M);
+  return altitudeM <= MODERATE_NIGHT_M || !isOver(altitudeM, limitM + NIGHTLY_STEP_M);
 }
 
 /** Whether the nights were too high only by the guess that the trip began at sea level. */
-const isStartUnknown = ({ nights }: Trip) =>
-  nights.findLast((night) => !wasTooHigh(night))?.basis === 'unrecorded';
+function isStartUnknown({ nights }: Trip): boolean {
+  const withinTheirLimits = nights.filter((night) => !wasTooHigh(night));
+  return withinTheirLimits.at(-1)?.basis === 'unrecorded';
+}
 
 const hasSleptHereForAWeek = (altitudeM: number, { nights }: Trip) =>
   nights

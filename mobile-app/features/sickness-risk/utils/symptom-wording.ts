@@ -31,12 +31,16 @@ export const SCORE_NAMES: Record<Score, string> = {
 
 export const VERDICT_SENTENCES: Record<Verdict, string> = {
   goDown: 'Go down now, with someone, and call for help.',
+  worseAtRest: 'It has got worse at rest. Go down, with someone.',
   goNoHigher: 'Go no higher. Go down if it gets worse.',
   sleepNoHigher: 'Sleep no higher until your symptoms have gone.',
   noneYet: 'No symptoms now, but they can still start.',
 };
 
-export const SEE_A_DOCTOR = 'Do not go up again before you have seen a doctor.';
+export const AFTER_EMERGENCY =
+  'After danger signs, get down and see a doctor before you go up again.';
+
+const SEE_A_DOCTOR = 'Do not go up again before you have seen a doctor.';
 
 export function stepsFor(verdict: Verdict, units: Units): string[] {
   const howFar = `${formatRoundLength(300, units)} to ${formatRoundLength(1000, units)}`;
@@ -45,6 +49,10 @@ export function stepsFor(verdict: Verdict, units: Units): string[] {
       `Keep going down until it clears, often ${howFar}. Do not wait for morning.`,
       'Spare the ill person all effort, and never leave them alone.',
       SEE_A_DOCTOR,
+    ],
+    worseAtRest: [
+      `Go down until it clears, often ${howFar}.`,
+      'Call for help if any danger sign appears.',
     ],
     goNoHigher: [
       'Rest, and tell your companions.',

@@ -15,6 +15,11 @@ export interface Trip {
   lastNight: JudgedNight;
 }
 
+function basisOf({ isSure, dayHighM }: RecordedNight): Night['basis'] {
+  if (isSure) return 'seen';
+  return dayHighM === null ? 'closed' : 'assumed';
+}
+
 /** The best word on a night: the user's, then a sure record, their home, and last a guess. */
 export function nightOf(day: number, recorded: RecordedNight[], entries: NightEntry[]): Night {
   const record = recorded.findLast((night) => night.day === day);
@@ -37,13 +42,13 @@ export function nightOf(day: number, recorded: RecordedNight[], entries: NightEn
   if (home && !record?.isSure) return stated(home.altitudeM, 'home');
   if (!record) return stated(0, 'unrecorded');
 
-  const { height, isSure } = record;
+  const { height } = record;
   return {
     day,
     fromTs,
     toTs,
     altitudeM: shownAltitudeM(height),
-    basis: isSure ? 'seen' : 'assumed',
+    basis: basisOf(record),
     height,
   };
 }
@@ -53,8 +58,9 @@ export function tripUpTo(today: number, recorded: RecordedNight[], entries: Nigh
 
   function judge(day: number): JudgedNight {
     const night = nightOf(day, recorded, entries);
-    // Nobody sleeps too high at home.
-    return { ...night, allowedM: night.basis === 'home' ? night.altitudeM : allowedAfter(nights) };
+    // Nobody sleeps too high at home, and a mere guess is not called too high.
+    const isExempt = night.basis === 'home' || night.basis === 'closed';
+    return { ...night, allowedM: isExempt ? night.altitudeM : allowedAfter(nights) };
   }
 
   for (let day = today - TRIP_NIGHTS; day < today - 1; day++) nights.push(judge(day));

@@ -39,6 +39,7 @@ const BASIS_NAMES: Record<Night['basis'], string> = {
   entered: 'Entered by you',
   seen: 'Measured',
   assumed: 'Assumed',
+  closed: 'Assumed: Hypso was closed that day',
   unrecorded: 'Not recorded, so taken as sea level',
 };
 

@@ -22,7 +22,7 @@ const LONGEST_UNSEEN_STAY_MS = 4.5 * DAY_MS;
 const isLevel = (riseM: number) => Math.abs(riseM) <= SLACK_M;
 
 /** Goes by the top of each ±, so that a rough reading does not win by its error alone. */
-const lowerOf = (a: Height, b: Height) =>
+const surelyLowerOf = (a: Height, b: Height) =>
   shownAltitudeM(a) + a.errorM <= shownAltitudeM(b) + b.errorM ? a : b;
 
 function isSeenOvernight(height: Height, readings: Height[], day: number): boolean {
@@ -40,8 +40,9 @@ const hasStayedOn = (nightBefore: Night, before: Height, after: Height) =>
   isLevel(riseFromM(nightBefore, after)) &&
   after.ts - before.ts <= LONGEST_UNSEEN_STAY_MS;
 
+/** It leaves a known altitude out, or one mistyped high would silence a week of alerts. */
 function highestOn(day: number, readings: Height[]): number | null {
-  const altitudesM = readings.filter(({ ts }) => dayOf(ts) === day).map(shownAltitudeM);
+  const altitudesM = readings.filter(({ ts }) => dayOf(ts) === day).map(({ autoAltM }) => autoAltM);
   return altitudesM.length > 0 ? Math.max(...altitudesM) : null;
 }
 
@@ -57,7 +58,7 @@ function workOutNight(day: number, readings: Height[], nightBefore: Night): Reco
   // Until the sensors have woken, the last altitude known has to do.
   if (!after) return { day, height: before, isSure: false, fromTs, toTs: usual.toTs, dayHighM };
 
-  const height = lowerOf(before, after);
+  const height = surelyLowerOf(before, after);
   return {
     day,
     height,
@@ -78,8 +79,9 @@ export function firstOpenDay(readings: Height[], recorded: RecordedNight[]): num
   if (!oldest || !newest) return null;
 
   const day = dayOf(newest.ts);
-  const isMissed = oldest.ts < timeOn(day, 0) && !recorded.some((night) => night.day === day - 1);
-  return isMissed ? day - 1 : day;
+  const hasReadingBeforeMidnight = oldest.ts < timeOn(day, 0);
+  const isNightBeforeRecorded = recorded.some((night) => night.day === day - 1);
+  return hasReadingBeforeMidnight && !isNightBeforeRecorded ? day - 1 : day;
 }
 
 interface Evidence {
