@@ -54,6 +54,12 @@ describe('after a move', () => {
     expect(app.select(selectTrend).lacks).toBe('sameHeight');
   });
 
+  test('a long drive hides the trend, since the pressure differs from place to place', async () => {
+    const app = await lookAgain({ alongM: 51_000, upM: 10, weatherHpa: -4 });
+
+    expect(app.select(selectTrend).lacks).toBe('sameArea');
+  });
+
   test('a climb leaves the chart flat', async () => {
     const app = await lookAgain({ upM: 90 });
 

@@ -1,4 +1,5 @@
 import { pressureMovedHpa, type Reading } from '@/features/altimeter';
+import { distanceBetweenM } from '@/features/position';
 import { HOUR_MS } from '@/features/shared';
 import {
   hasOutdoorPressure,
@@ -20,6 +21,9 @@ const LONGEST_SPAN_MS = 12 * HOUR_MS;
 /** Over more height than this, the air's warmth hides the weather's share of the pressure. */
 export const COMPARABLE_WITHIN_M = 100;
 
+/** Further away the weather is another, so a drive would pass for a change in it. */
+export const SAME_WEATHER_WITHIN_M = 50_000;
+
 /** A few minutes of good GPS bring the ± below this, and a glance does not. */
 const SETTLED_ERROR_M = 10;
 
@@ -37,7 +41,7 @@ export interface KnownTrend {
 
 export interface UnknownTrend {
   label: 'unknown';
-  lacks: 'barometer' | 'fix' | 'record' | 'sameHeight';
+  lacks: 'barometer' | 'fix' | 'record' | 'sameHeight' | 'sameArea';
 }
 
 type Trend = KnownTrend | UnknownTrend;
@@ -69,6 +73,9 @@ function trendBetween(start: PlacedReading, now: PlacedReading): Trend {
   if (isSameSpot(start, now)) {
     const changeHpa = wholeChangeHpa(start, now);
     return { label: labelOf(changeHpa, spanMs), changeHpa, spanMs, doubtHpa: 0 };
+  }
+  if (distanceBetweenM(start, now) > SAME_WEATHER_WITHIN_M) {
+    return { label: 'unknown', lacks: 'sameArea' };
   }
 
   const from = heightOf(start);

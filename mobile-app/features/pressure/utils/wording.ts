@@ -1,5 +1,6 @@
 import {
   formatClock,
+  formatDistance,
   formatLength,
   formatSpan,
   MINUTE_MS,
@@ -8,7 +9,12 @@ import {
 } from '@/features/shared';
 import type { ChangeHere } from './change-here';
 import type { PressureJump } from './pressure-jump';
-import { COMPARABLE_WITHIN_M, type KnownTrend, type UnknownTrend } from './trend';
+import {
+  COMPARABLE_WITHIN_M,
+  type KnownTrend,
+  SAME_WEATHER_WITHIN_M,
+  type UnknownTrend,
+} from './trend';
 
 const NOISE_HPA = 0.5;
 
@@ -70,6 +76,7 @@ export function explainUnknownTrend({ lacks }: UnknownTrend, units: Units): stri
       'It takes a reading with a good GPS fix from 3 to 12 h ago. Open Hypso outdoors now and then.',
     fix: 'It takes good GPS to tell the weather from a change of height.',
     sameHeight: `Your height has changed by over ${formatLength(COMPARABLE_WITHIN_M, units)}, which hides the weather’s share.`,
+    sameArea: `You have travelled over ${formatDistance(SAME_WEATHER_WITHIN_M, units, 0)}, so the earlier pressure is another place’s.`,
   };
   return reasons[lacks];
 }
