@@ -1,4 +1,5 @@
-import { selectFaults } from '@/features/shared';
+import { selectFaults, selectIsReady } from '@/features/shared';
+import { stallStorage } from '@/test/faults/broken-storage';
 import { hike, walk } from '@/test/hiking-app';
 import { runApp } from '@/test/running-app';
 import { selectHike } from '../hiking-slice';
@@ -64,6 +65,27 @@ test.each([0, 1, 2, 3, 4])(
     expect(gainM).toBeNear(unbroken.gainM, 1);
   },
 );
+
+test('one failed read at launch does not hide a running hike', async () => {
+  const app = await hike([walk(1)]);
+  const all = jest.spyOn(app.phone.sql, 'all').mockRejectedValue(new Error('database is locked'));
+  await app.relaunch();
+  all.mockRestore();
+
+  await app.pass({ seconds: 5 });
+
+  expect(app.select(selectHike)).toMatchObject({ state: 'running' });
+});
+
+test('slow storage at launch does not stop a running hike’s GPS', async () => {
+  const app = await hike([walk(1)]);
+  stallStorage(app);
+
+  void app.relaunch();
+  for (let second = 0; second < 5; second++) await app.pass({ seconds: 1 });
+
+  expect([app.select(selectIsReady), app.phone.isBackgroundGpsOn]).toEqual([true, true]);
+});
 
 test('a paused hike is still paused after a kill', async () => {
   const app = await hike([walk(1)]);

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AppThunk } from '@/app/store-types';
-import { attempt, guard, load, save, selectIsInFront, selectNow } from '@/features/shared';
+import { attempt, guard, read, save, selectIsInFront, selectNow } from '@/features/shared';
 import {
   activityChosen,
   type OpenHike,
@@ -110,17 +110,17 @@ export const chooseActivity =
     if (selectOpenHike(getState())) void dispatch(save(...writeHike(getState())));
   };
 
-const loadOpenHike = (): AppThunk<Promise<OpenHike | null>> => async (dispatch, getState) => {
-  const [hike] = await dispatch(load(openHike));
+const readOpenHike = (): AppThunk<Promise<OpenHike | null>> => async (dispatch, getState) => {
+  const [hike] = await dispatch(read(openHike));
   if (!hike) return null;
 
-  const [stored] = await dispatch(load(progressCheckpoint.query));
+  const [stored] = await dispatch(read(progressCheckpoint.query));
   const progress = stored ?? newProgress(selectNow(getState()));
   return { hike, ledger: openLedger({ ...totalsOf(hike), ...progress }) };
 };
 
 export const restoreHike = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const open = await dispatch(loadOpenHike());
+  const open = await dispatch(readOpenHike());
   // The user has started another while storage was slow to answer.
   if (selectIsHikeKnown(getState())) return;
 
