@@ -1,10 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '@/app/store-types';
 import { selectLiveFix, selectLocationAccess } from '@/features/position';
 import { selectIsPro } from '@/features/pro';
 import { mergeRestored, MINUTE_MS, restoredAction } from '@/features/shared';
-import { type Activity, activitySchema, type Hike, totalsOf } from './utils/hike';
+import { type Activity, activitySchema, type Hike } from './utils/hike';
 import type { Ledger } from './utils/ledger';
 import { recentSpeedMps } from './utils/speed';
 
@@ -32,13 +32,9 @@ export const hikingSlice = createSlice({
       if (state.open) state.open.hike.activity = payload;
     },
     openHikeChanged(state, { payload }: PayloadAction<OpenHike | null>) {
-      state.open = payload;
+      // Frozen here, or Immer would search all of the ledger's samples for drafts on every sample.
+      state.open = freeze(payload);
       state.isKnown = true;
-    },
-    ledgerAdvanced({ open }, { payload: ledger }: PayloadAction<Ledger>) {
-      if (!open) return;
-      open.ledger = ledger;
-      Object.assign(open.hike, totalsOf(ledger.current));
     },
   },
   extraReducers: (builder) => builder.addCase(restoredAction('hiking'), mergeRestored),
@@ -49,7 +45,7 @@ export const savedHiking = {
   schema: z.object({ activity: activitySchema }),
 };
 
-export const { activityChosen, openHikeChanged, ledgerAdvanced } = hikingSlice.actions;
+export const { activityChosen, openHikeChanged } = hikingSlice.actions;
 
 export const selectIsHikeKnown = (state: RootState) => state.hiking.isKnown;
 

@@ -14,9 +14,9 @@ import {
   selectNow,
   type Statement,
 } from '@/features/shared';
-import { ledgerAdvanced, selectOpenHike, selectRunningHike } from '../hiking-slice';
+import { openHikeChanged, selectOpenHike, selectRunningHike } from '../hiking-slice';
 import { progressCheckpoint, upsertHike } from '../repositories/hike-repository';
-import type { Hike } from '../utils/hike';
+import { type Hike, totalsOf } from '../utils/hike';
 import { advanceLedger, uncountedFixes } from '../utils/ledger';
 import type { HikeSample } from '../utils/tally';
 
@@ -30,15 +30,17 @@ const count =
   (samples: HikeSample[]): AppThunk =>
   (dispatch, getState) => {
     const state = getState();
-    const ledger = selectRunningHike(state)?.ledger;
-    if (!ledger) return;
+    const running = selectRunningHike(state);
+    if (!running) return;
 
     // GPS is started in front, and may open with an old fix from somewhere else. Behind, a fix that
     // seems older than the hike only shows that the phone's clock is fast.
     const ofThisHike = selectIsInFront(state)
-      ? samples.filter(({ ts }) => ts >= ledger.sinceTs)
+      ? samples.filter(({ ts }) => ts >= running.ledger.sinceTs)
       : samples;
-    dispatch(ledgerAdvanced(advanceLedger(ledger, ofThisHike, selectNow(state))));
+
+    const ledger = advanceLedger(running.ledger, ofThisHike, selectNow(state));
+    dispatch(openHikeChanged({ hike: { ...running.hike, ...totalsOf(ledger.current) }, ledger }));
   };
 
 export const countTime = () => count([]);

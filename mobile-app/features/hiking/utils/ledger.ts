@@ -2,7 +2,7 @@
 // whether a rise was walked or driven, and whether a gap was one. So a hike keeps its latest samples,
 // and counts them again in the order of their own times when a late one arrives.
 
-import { type Fix, isInFuture, MINUTE_MS, SECOND_MS } from '@/features/shared';
+import { type Fix, isInFuture, MINUTE_MS, SECOND_MS, startOfMinute } from '@/features/shared';
 import { afterClockSetBack, countSample, type HikeSample, type Tally } from './tally';
 
 export interface Ledger {
@@ -66,6 +66,10 @@ export function advanceLedger(ledger: Ledger, samples: HikeSample[], now: number
   const wasClockSetBack = isInFuture(ledger.current.countedToTs, now);
   const open = wasClockSetBack ? openLedger(afterClockSetBack(ledger.current, now)) : ledger;
 
-  const entered = settle(enter(open, samples), now);
-  return { ...entered, current: countSample(entered.current, { ts: now }) };
+  const entered = enter(open, samples);
+  const upToNow = { ...entered, current: countSample(entered.current, { ts: now }) };
+
+  // Settling searches all the unsettled samples, so it is done only once a minute.
+  const isNewMinute = startOfMinute(now) > open.current.countedToTs;
+  return isNewMinute ? settle(upToNow, now) : upToNow;
 }

@@ -86,14 +86,25 @@ function jumpOnTheLevel(unbroken: PressureReading[], now: PressureReading): Pres
   return changes.find(isJump) ?? null;
 }
 
-function jumpWithoutGps(unbroken: PressureReading[], now: PressureReading): PressureJump | null {
-  const isSuddenAfter = (from: PressureReading) =>
-    [...unbroken, now]
-      .filter(({ ts }) => ts > from.ts && ts <= from.ts + GRADUAL.withinMs)
-      .some((to) => Math.abs(wholeChangeHpa(from, to)) > GRADUAL.hpa);
+/** The newest readings in a row that have no good fix, and no sudden change after them. */
+function gradualRun(unbroken: PressureReading[], now: PressureReading): PressureReading[] {
+  const run: PressureReading[] = [];
+  let soonAfter = [now];
+  for (const from of [...unbroken].reverse()) {
+    soonAfter = soonAfter.filter(({ ts }) => ts - from.ts <= GRADUAL.withinMs);
+    const isSudden = soonAfter.some(
+      (to) => Math.abs(to.pressureHpa - from.pressureHpa) > GRADUAL.hpa,
+    );
+    if (from.hasGoodFix || isSudden) break;
 
-  const gradual = latestRun(unbroken, now, (from) => !from.hasGoodFix && !isSuddenAfter(from));
-  const start = gradual.find((from) => mayStartJump(from, now));
+    soonAfter.push(from);
+    run.unshift(from);
+  }
+  return run;
+}
+
+function jumpWithoutGps(unbroken: PressureReading[], now: PressureReading): PressureJump | null {
+  const start = gradualRun(unbroken, now).find((from) => mayStartJump(from, now));
   if (!start) return null;
   return { changeHpa: wholeChangeHpa(start, now), spanMs: now.ts - start.ts, isHeightKnown: false };
 }
