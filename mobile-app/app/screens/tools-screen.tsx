@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import type { PlainRoute } from '@/config/routes';
 import { SPACE } from '@/constants/layout';
-import { selectHike } from '@/features/hiking';
+import { selectHike, selectIsRecording } from '@/features/hiking';
 import { selectIsPro } from '@/features/pro';
 import { Panel } from '@/features/shared/components/panel';
 import { Row } from '@/features/shared/components/row';
@@ -13,8 +13,12 @@ import { useAppNavigation } from '@/features/shared/hooks/use-app-navigation';
 import { usePalette } from '@/features/shared/hooks/use-palette';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
 import { SosButton } from '@/features/sos/components/sos-button';
+import type { RootState } from '../store-types';
 
-const HIKE_CAPTIONS = { running: 'Recording now', paused: 'Paused', ended: 'Pace, distance, gain' };
+function selectHikeCaption(state: RootState): string {
+  if (!selectHike(state)) return 'Pace, distance, gain';
+  return selectIsRecording(state) ? 'Under way' : 'Paused';
+}
 
 interface ToolProps {
   title: string;
@@ -48,11 +52,11 @@ function Tool({ title, caption, icon, route }: ToolProps) {
 
 export function ToolsScreen() {
   const isPro = useAppSelector(selectIsPro);
-  const hikeState = useAppSelector((state) => selectHike(state)?.state ?? 'ended');
+  const hikeCaption = useAppSelector(selectHikeCaption);
   return (
     <Screen isTab title="Tools" actions={<SosButton />}>
       <Row>
-        <Tool title="Hiking" caption={HIKE_CAPTIONS[hikeState]} icon="hiking" route="Hiking" />
+        <Tool title="Hiking" caption={hikeCaption} icon="hiking" route="Hiking" />
         <Tool
           title="Altitude Safety"
           caption="Risk and signs"

@@ -16,7 +16,7 @@ import { ALERT_RULES } from '../alert-rules';
 import type { AppThunk, RootState } from '../store-types';
 import { storeReadingIfDue } from './storage';
 
-/** A tick of the clock is a sample with neither a pressure nor a fix. */
+/** A pressure, a fix, or a tick of the clock, which has neither. */
 interface Sample {
   now: number;
   pressureHpa?: number;
@@ -54,7 +54,7 @@ export const takeSample =
 function isLate(state: RootState, fix: SeaLevelFix, isNewest: boolean, clockNow: number): boolean {
   const shown = selectFix(state);
   if (shown && fix.ts <= shown.ts && !isInFuture(shown.ts, clockNow)) return true;
-  // The newest is the best position that there is, however long ago the barometer passed its time.
+  // A batch's newest fix is still the best position that there is.
   return !isNewest && fix.ts < selectNow(state);
 }
 
@@ -70,8 +70,10 @@ const takeFixes =
     const newest = fixes.at(-1);
 
     const late = fixes.filter((fix) => isLate(state, fix, fix === newest, clockNow));
+    const timely = fixes.slice(late.length);
+
     const writes = late.length > 0 ? [dispatch(countLateFixes(late))] : [];
-    for (const fix of fixes.slice(late.length)) {
+    for (const fix of timely) {
       const now = clamp(fix.ts, selectNow(getState()), clockNow);
       writes.push(dispatch(takeSample({ now, fix, isOutdated: fix !== newest })));
     }

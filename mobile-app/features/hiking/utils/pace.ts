@@ -7,6 +7,7 @@ import { LONG_STOP_MS, PACE_WINDOW_MS, stoppedForMs, type Trail } from './trail'
 const SLOWDOWN_SHARE = 0.5;
 const SLOWDOWN_AFTER_MS = 2 * PACE_WINDOW_MS;
 
+/** One km/h in metres a second. */
 const KMH = 1 / 3.6;
 
 const SPEED_BANDS: Record<Activity, { slowestMps: number; fastestMps: number }> = {
@@ -34,9 +35,11 @@ export function findLongStop(trail: Trail): Finding | null {
 }
 
 export function findSlowdown(trail: Trail, hike: Hike, units: Units): Finding | null {
+  if (hike.elapsedMs < SLOWDOWN_AFTER_MS) return null;
+
   const pace = paceMps(trail);
   const average = averageSpeedMps(hike);
-  if (pace === null || average === null || hike.elapsedMs < SLOWDOWN_AFTER_MS) return null;
+  if (pace === null || average === null) return null;
   if (pace >= SLOWDOWN_SHARE * average) return null;
 
   return {
@@ -48,12 +51,13 @@ export function findSlowdown(trail: Trail, hike: Hike, units: Units): Finding | 
 /** Each of the last five minutes must be outside the band, so that a breather is no alert. */
 export function findOffPace(trail: Trail, activity: Activity, units: Units): Finding | null {
   const pace = paceMps(trail);
-  const { slowestMps, fastestMps } = SPEED_BANDS[activity];
   if (pace === null) return null;
 
+  const { slowestMps, fastestMps } = SPEED_BANDS[activity];
   const speedsMps = speedsByMinuteMps(trail);
   const isSlow = speedsMps.every((speedMps) => speedMps < slowestMps);
-  if (!isSlow && !speedsMps.every((speedMps) => speedMps > fastestMps)) return null;
+  const isFast = speedsMps.every((speedMps) => speedMps > fastestMps);
+  if (!isSlow && !isFast) return null;
 
   const verdict = `${isSlow ? 'slow' : 'fast'} for ${ACTIVITY_NAMES[activity].toLowerCase()}`;
   return {

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@/features/shared';
 import { PACE_WINDOW_MS, type Trail } from './trail';
 
+/** A stride that lies partly in the span counts for that part of its length. */
 function speedBetweenMps({ strides }: Trail, sinceTs: number, untilTs: number): number {
   let coveredM = 0;
   for (const { fromTs, toTs, lengthM } of strides) {

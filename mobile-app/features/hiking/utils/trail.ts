@@ -105,6 +105,7 @@ export function extendTrail(trail: Trail | null, fix: Fix): Extension {
 
   const gapMs = fix.ts - trail.lastFix.ts;
   const isFast = isTooFast(trail, fix);
+  // A ride through a tunnel gives only one fast fix, at its end.
   if (isFast && gapMs >= GPS_QUIET_MS) return { trail: beginTrail(fix), travel: 'ride', addedM: 0 };
   if (gapMs > LONGEST_GAP_MS) return { trail: beginTrail(fix), travel: 'unknown', addedM: 0 };
 
