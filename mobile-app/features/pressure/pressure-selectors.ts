@@ -1,26 +1,40 @@
-import { selectReading, selectRecentReadings, selectThisMinute } from '@/features/altimeter';
+import {
+  type Reading,
+  selectEarlierReadings,
+  selectReading,
+  selectRecentReadings,
+  selectThisMinute,
+} from '@/features/altimeter';
 import { createAppSelector, DAY_MS } from '@/features/shared';
 import { findChangeHere, thinOut } from './utils/change-here';
 import { LONGEST_JUMP_MS } from './utils/pressure-jump';
 import { levelledPressures, measureTrend } from './utils/trend';
 import { hasOutdoorPressure, isPlaced } from './utils/weather-change';
 
-/** Makes a selector of the readings with an outdoor pressure in the span that has just passed. */
-const pressuresWithin = (spanMs: number) =>
-  createAppSelector([selectRecentReadings, selectThisMinute], (readings, minute) => {
-    const lastTooOld = readings.findLastIndex(({ ts }) => ts < minute - spanMs);
-    return readings.slice(lastTooOld + 1).filter(hasOutdoorPressure);
-  });
+function pressuresSince(readings: Reading[], sinceTs: number) {
+  const lastTooOld = readings.findLastIndex(({ ts }) => ts < sinceTs);
+  return readings.slice(lastTooOld + 1).filter(hasOutdoorPressure);
+}
 
-export const selectLastHour = pressuresWithin(LONGEST_JUMP_MS);
+const placedInLastDay = (readings: Reading[], now: number) =>
+  pressuresSince(readings, now - DAY_MS).filter(isPlaced);
 
-const selectPlacedDay = createAppSelector([pressuresWithin(DAY_MS)], (readings) =>
-  readings.filter(isPlaced),
+export const selectLastHour = createAppSelector(
+  [selectRecentReadings, selectThisMinute],
+  (readings, minute) => pressuresSince(readings, minute - LONGEST_JUMP_MS),
+);
+
+const selectPlacedDay = createAppSelector(
+  [selectEarlierReadings, selectThisMinute],
+  placedInLastDay,
 );
 
 export const selectTrend = createAppSelector([selectPlacedDay, selectReading], measureTrend);
 
-export const selectDayOfPressure = createAppSelector([selectPlacedDay], levelledPressures);
+export const selectDayOfPressure = createAppSelector(
+  [selectRecentReadings, selectThisMinute],
+  (readings, minute) => levelledPressures(placedInLastDay(readings, minute)),
+);
 
 const selectThinnedDay = createAppSelector([selectPlacedDay], thinOut);
 
