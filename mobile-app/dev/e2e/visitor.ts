@@ -39,7 +39,7 @@ export function createVisitor(page: Page, picture: (name: string) => Promise<voi
   };
 }
 
-export type Visitor = ReturnType<typeof createVisitor>;
+type Visitor = ReturnType<typeof createVisitor>;
 
 /** They run in order on one install. Each starts and ends on the dashboard. */
 export type Journeys = Record<string, (visitor: Visitor) => Promise<void>>;

@@ -54,13 +54,15 @@ export function selectSunTexts(state: RootState) {
     times.map((ts) => formatClock(ts, selectUnits(state))).join(', ') || DASH;
   const next = selectNextSunEvent(state);
   const isPolar = today.sunrises.length + today.sunsets.length === 0;
-  const captions = [
-    isPolar && (today.isUpAtStart ? 'The sun stays up all day' : 'The sun stays down all day'),
-    next && `${next.isSunrise ? 'Sunrise' : 'Sunset'} in ${formatSpan(next.inMs)}`,
-  ];
+
+  const captions = [];
+  if (isPolar) {
+    captions.push(today.isUpAtStart ? 'The sun stays up all day' : 'The sun stays down all day');
+  }
+  if (next) captions.push(`${next.isSunrise ? 'Sunrise' : 'Sunset'} in ${formatSpan(next.inMs)}`);
   return {
     sunrise: listed(today.sunrises),
     sunset: listed(today.sunsets),
-    caption: captions.filter(Boolean).join('. '),
+    caption: captions.join('. '),
   };
 }

@@ -18,12 +18,12 @@ describe('with no GPS', () => {
   });
 
   test.each([
-    [249.9, null],
-    [250, 250],
-    [1100, 1100],
-    [1100.1, null],
-    [NaN, null],
-  ])('a sample of %d hPa shows %p', async (pressureHpa, shown) => {
+    ['a pressure too low for any mountain is dropped', 249.9, null],
+    ['the lowest possible pressure is kept', 250, 250],
+    ['the highest possible pressure is kept', 1100, 1100],
+    ['a pressure too high for any valley is dropped', 1100.1, null],
+    ['a pressure that is no number is dropped', NaN, null],
+  ])('%s', async (_title, pressureHpa, shown) => {
     const app = await runApp();
 
     await app.pass({ seconds: 1, pressureHpa, fix: null });
@@ -32,20 +32,17 @@ describe('with no GPS', () => {
   });
 
   test.each([
-    [901.1, 1, 901.1],
-    [901.3, 3, 900],
-    [901.3, 4, 901.3],
-  ])(
-    'a step from 900 to %d hPa, on its sample number %d, shows %d',
-    async (pressureHpa, seconds, shown) => {
-      const app = await runApp();
-      await app.pass({ seconds: 1, pressureHpa: 900, fix: null });
+    ['a small step in pressure is believed at once', 901.1, 1, 901.1],
+    ['a large step is doubted for 3 s, as it may be a squeeze', 901.3, 3, 900],
+    ['a large step that lasts is believed', 901.3, 4, 901.3],
+  ])('%s', async (_title, pressureHpa, seconds, shown) => {
+    const app = await runApp();
+    await app.pass({ seconds: 1, pressureHpa: 900, fix: null });
 
-      await app.pass({ seconds, pressureHpa, fix: null });
+    await app.pass({ seconds, pressureHpa, fix: null });
 
-      expect(app.shown().pressureHpa).toBe(shown);
-    },
-  );
+    expect(app.shown().pressureHpa).toBe(shown);
+  });
 
   test('a quiet barometer’s altitude shows its age', async () => {
     const app = await runApp();
@@ -58,9 +55,9 @@ describe('with no GPS', () => {
 });
 
 test.each([
-  [9, 'calibrated'],
-  [10, 'gps'],
-])('after %d s of silence from the barometer the source is %s', async (seconds, source) => {
+  ['the barometer outlasts a short silence', 9, 'calibrated'],
+  ['GPS takes over once it has been silent for 10 s', 10, 'gps'],
+])('%s', async (_title, seconds, source) => {
   const app = await runApp();
   await app.pass({ seconds: 5 });
 
@@ -125,8 +122,8 @@ describe('with no barometer', () => {
 });
 
 test.each([
-  [50, '1,000 m'],
-  [50.1, '≈1,000 m'],
-])('with ±%d m an altitude is written %s', (errorM, text) => {
+  ['an altitude within ±50 m is written plainly', 50, '1,000 m'],
+  ['a rougher one is written with ≈', 50.1, '≈1,000 m'],
+])('%s', (_title, errorM, text) => {
   expect(formatAltitude({ altitudeM: 1000, errorM }, { length: 'm' })).toBe(text);
 });

@@ -66,7 +66,8 @@ export function followFix(track: GpsTrack | null, fix: AltitudeFix): GpsTrack {
   }
 
   // Android reports a speed of 0 when it does not know.
-  const movedM = fix.speedMps ? fix.speedMps * gapS : distanceBetweenM(track.fix, fix);
+  const reportedM = (fix.speedMps ?? 0) * gapS;
+  const movedM = reportedM > 0 ? reportedM : distanceBetweenM(track.fix, fix);
   const { estimate, trustS } = weighFix({
     estimate: predictGround(track.ground, movedM + CREEP_MPS * gapS, gapS),
     measurement: { of: 'altitudeM', value: fix.altitudeM, variance: typicalErrorM(fix) ** 2 },

@@ -9,6 +9,7 @@ import {
 const LOWEST_M = -500;
 const HIGHEST_M = 9000;
 
+/** Captures the sign, the digits, and a word for metres or else one for feet. */
 const TYPED_ALTITUDE =
   /^([+-]?) ?(\d[\d.,' ]*?)[.,]? ?(?:(m|met(?:er|re)s?)|(ft|feet|foot|'))?\.?$/;
 
@@ -28,11 +29,13 @@ function parseNumber(digits: string): Parsed<number> {
   if (AMBIGUOUS_POINT.test(digits)) {
     return { problem: `The point in ${digits} could mark thousands or decimals. Leave it out.` };
   }
-  const [, whole, decimals = '0'] =
-    NUMBER_FORMS.map((form) => form.exec(digits)).find(Boolean) ?? [];
-  return whole
-    ? { value: Number(`${whole.replace(/\D/g, '')}.${decimals}`) }
-    : { problem: NOT_A_NUMBER };
+
+  const match = NUMBER_FORMS.map((form) => form.exec(digits)).find((result) => result !== null);
+  if (!match) return { problem: NOT_A_NUMBER };
+
+  const [, groupedWhole = '', decimals = '0'] = match;
+  const whole = groupedWhole.replace(/\D/g, '');
+  return { value: Number(`${whole}.${decimals}`) };
 }
 
 /** Reads an altitude as people type it, into metres. A typed unit outranks the setting. */

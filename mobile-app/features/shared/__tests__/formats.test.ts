@@ -12,11 +12,11 @@ import {
 const IMPERIAL = { length: 'ft', temperature: 'F', pressure: 'inHg' };
 
 test.each([
-  [8848, '8,848'],
-  [999.6, '1,000'],
-  [-430, '−430'],
-  [-0.2, '0'],
-])('writes %d as %s', (value, text) => {
+  ['a number’s thousands are set off by a comma', 8848, '8,848'],
+  ['a number is rounded before it is grouped', 999.6, '1,000'],
+  ['a negative number has a true minus sign', -430, '−430'],
+  ['zero has no sign', -0.2, '0'],
+])('%s', (_title, value, text) => {
   expect(formatNumber(value)).toBe(text);
 });
 
@@ -31,12 +31,12 @@ test.each([
 });
 
 test.each([
-  [59_000, '59 s'],
-  [MINUTE_MS, '1 min'],
-  [HOUR_MS, '1 h'],
-  [185 * MINUTE_MS, '3 h 5 min'],
-  [2 * DAY_MS, '2 days'],
-])('writes %d ms as %s', (spanMs, text) => {
+  ['a span under a minute is in seconds', 59_000, '59 s'],
+  ['a span under an hour is in minutes', MINUTE_MS, '1 min'],
+  ['whole hours have no minutes', HOUR_MS, '1 h'],
+  ['other hours have their minutes', 185 * MINUTE_MS, '3 h 5 min'],
+  ['a span from two days on is in days', 2 * DAY_MS, '2 days'],
+])('%s', (_title, spanMs, text) => {
   expect(formatSpan(spanMs)).toBe(text);
 });
 

@@ -2,6 +2,7 @@ import { line } from 'd3-shape';
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { usePalette } from '../hooks/use-palette';
+import { formatNumber } from '../utils/numbers';
 import { MINUTE_MS } from '../utils/time';
 import { ChartFrame, type ChartScales } from './chart-frame';
 import { Label } from './text';
@@ -74,7 +75,7 @@ export function TimeChart({ name, points, leastRange, longestGapMs }: TimeChartP
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
   const padding = Math.max(0, leastRange - (highest - lowest)) / 2;
-  const spoken = (value: number) => Number(value.toPrecision(4));
+  const spoken = (value: number) => formatNumber(value, leastRange < 1 ? 2 : 0);
 
   const toTs = points.at(-1)?.ts ?? 0;
   const fromTs = Math.min(points[0]?.ts ?? 0, toTs - SHORTEST_SPAN_MS);

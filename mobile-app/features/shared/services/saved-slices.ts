@@ -58,9 +58,11 @@ export const keepSaved =
 
     subscribe(() => {
       const state = currentState();
-      if (names.every((name) => state[name] === saved[name])) return;
+      const hasChanged = names.some((name) => state[name] !== saved[name]);
+      if (!hasChanged) return;
+
       saved = state;
-      const json = JSON.stringify(Object.fromEntries(names.map((name) => [name, state[name]])));
-      void dispatch(guard('saving', () => keyValue.setItem(key, json)));
+      const fields = Object.fromEntries(names.map((name) => [name, state[name]]));
+      void dispatch(guard('saving', () => keyValue.setItem(key, JSON.stringify(fields))));
     });
   };
