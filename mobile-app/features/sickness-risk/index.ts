@@ -1,4 +1,4 @@
-export * from './alert-rule';
+export * from './alert-rules';
 export { selectTrip } from './night-selectors';
 export { deleteNightsBefore } from './repositories/night-repository';
 export { deleteChecksBefore } from './repositories/symptom-repository';
