@@ -66,6 +66,7 @@ export const storeReading = (): AppThunk<Promise<void>> => async (dispatch, getS
   if (selectIsRestoring(getState())) return;
 
   dispatch(readingFellDue());
+  // It must not wait otherwise: in a batch, the next fix would have replaced this moment.
   if (selectUnreadParts(getState()).length > 0) await dispatch(restoreUnread());
   await dispatch(writeReading());
 };

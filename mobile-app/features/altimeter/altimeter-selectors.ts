@@ -5,7 +5,7 @@ import {
   isRecent,
   MINUTE_MS,
   selectNow,
-  startOfMinute,
+  selectThisMinute,
 } from '@/features/shared';
 import { readAutomaticAltitude } from './utils/altitude';
 import { equivalentOxygenPct, standardPressureHpa } from './utils/atmosphere';
@@ -86,8 +86,6 @@ export const selectReading = createAppSelector(
     };
   },
 );
-
-export const selectThisMinute = (state: RootState) => startOfMinute(selectNow(state));
 
 /**
  * The newest 24 h of readings, one a minute, and the one before them. Any that a changed clock left

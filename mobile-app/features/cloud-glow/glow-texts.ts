@@ -1,14 +1,12 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { RootState } from '@/app/store-types';
 import { selectUnits } from '@/features/settings';
 import {
   createAppSelector,
   formatClock,
   formatDateTime,
   formatLength,
-  selectNow,
-  startOfMinute,
+  selectThisMinute,
   type Units,
 } from '@/features/shared';
 import { selectLastGlow } from './glow-slice';
@@ -92,11 +90,9 @@ function advise(day: GlowDay, now: number, units: Units): Pick<DayText, 'advice'
   return { advice: `${lead}: ${sight} at ${formatMomentTime(best, units)}`, reason: best.summary };
 }
 
-const selectMinute = (state: RootState) => startOfMinute(selectNow(state));
-
 /** The last forecast as it reads now: the days ahead, and then those that are past. */
 export const selectForecastText = createAppSelector(
-  [selectLastGlow, selectMinute, selectUnits],
+  [selectLastGlow, selectThisMinute, selectUnits],
   (last, now, units) => {
     if (!last) return null;
 

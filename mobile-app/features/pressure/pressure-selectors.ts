@@ -3,9 +3,8 @@ import {
   selectEarlierReadings,
   selectReading,
   selectRecentReadings,
-  selectThisMinute,
 } from '@/features/altimeter';
-import { createAppSelector, DAY_MS } from '@/features/shared';
+import { createAppSelector, DAY_MS, selectThisMinute } from '@/features/shared';
 import { findChangeHere, thinOut } from './utils/change-here';
 import { LONGEST_JUMP_MS } from './utils/pressure-jump';
 import { levelledPressures, measureTrend } from './utils/trend';

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Build, Locale } from './device';
+import { startOfMinute } from './utils/time';
 
 /** Something outside the app has failed. The app carries on, and tells the user. */
 export type Fault =
@@ -88,6 +89,8 @@ export const runtimeSlice = createSlice({
   },
   selectors: {
     selectNow: (state) => state.now,
+    /** For a selector that need not run again for each sample. */
+    selectThisMinute: (state) => startOfMinute(state.now),
     selectFrontSinceTs: (state) => state.frontSinceTs,
     selectIsInFront: (state) => state.frontSinceTs !== null,
     selectLastDueTs: (state) => state.lastDueTs,
@@ -112,6 +115,7 @@ export const {
 
 export const {
   selectNow,
+  selectThisMinute,
   selectFrontSinceTs,
   selectIsInFront,
   selectLastDueTs,

@@ -7,7 +7,7 @@ import { selectEntries, selectLastWeeksHighM, selectToday, selectTrip } from './
 import { selectAssessment } from './risk-selectors';
 import { describeGuessedLimit, describeLimit } from './utils/advice';
 import { dayOf, EVENING_HOUR, timeOn } from './utils/day';
-import { isOver, SLACK_M } from './utils/night';
+import { isOver, isUnrecorded, SLACK_M } from './utils/night';
 import { assessRisk, rankOf } from './utils/risk';
 import { LEVEL_NAMES } from './utils/wording';
 
@@ -50,10 +50,9 @@ export const altitudeRiskRule: AlertRule = (state) => {
 
   const units = selectUnits(state);
   const where = formatAltitude({ altitudeM: assessment.altitudeM, errorM }, units);
-  const isLastNightKnown = selectTrip(state).lastNight.basis !== 'unrecorded';
-  const advice = isLastNightKnown
-    ? describeLimit(assessment.limitM, units)
-    : describeGuessedLimit(assessment.limitM, units);
+  const advice = isUnrecorded(selectTrip(state).lastNight)
+    ? describeGuessedLimit(assessment.limitM, units)
+    : describeLimit(assessment.limitM, units);
   return {
     value: rank,
     // It names the level that the screen shows, which may be higher than the one that is sure.

@@ -4,9 +4,8 @@ import {
   selectEarlierReadings,
   selectReading,
   selectRecentReadings,
-  selectThisMinute,
 } from '@/features/altimeter';
-import { createAppSelector, isInFuture, MINUTE_MS } from '@/features/shared';
+import { createAppSelector, isInFuture, MINUTE_MS, selectThisMinute } from '@/features/shared';
 import { dayOf, WEEK_DAYS } from './utils/day';
 import type { RecordedNight } from './utils/night';
 import { withLatestCalibration } from './utils/rough-nights';

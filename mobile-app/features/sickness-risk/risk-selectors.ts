@@ -3,10 +3,9 @@ import {
   breathedHeights,
   selectEarlierReadings,
   selectHeight,
-  selectThisMinute,
 } from '@/features/altimeter';
 import { selectActiveProfile } from '@/features/settings';
-import { createAppSelector, isInFuture, MINUTE_MS } from '@/features/shared';
+import { createAppSelector, isInFuture, MINUTE_MS, selectThisMinute } from '@/features/shared';
 import { selectTrip } from './night-selectors';
 import { assess, latestHeight, summarisePast } from './utils/assessment';
 import { situationOf } from './utils/situation';

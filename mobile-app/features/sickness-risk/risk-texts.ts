@@ -3,7 +3,6 @@ import { selectAltitude, selectAltitudeAge, selectNoAltitudeReason } from '@/fea
 import { selectUnits } from '@/features/settings';
 import {
   DASH,
-  DAY_MS,
   formatAge,
   formatRoundLength,
   HOUR_MS,
@@ -12,18 +11,12 @@ import {
   selectNow,
   type TileText,
 } from '@/features/shared';
+import { selectSentence } from './advice-texts';
 import { selectTrip } from './night-selectors';
-import {
-  selectAssessment,
-  selectChecks,
-  selectSituation,
-  selectStandingCheck,
-} from './risk-selectors';
-import { adviceFor, describeLimit, sentenceFor } from './utils/advice';
-import { WEEK_DAYS } from './utils/day';
-import { isAssumed, isOver, isSure } from './utils/night';
-import { LOW_FROM_M } from './utils/risk';
-import { AFTER_EMERGENCY, stepsFor, VERDICT_SENTENCES } from './utils/symptom-wording';
+import { selectAssessment, selectStandingCheck } from './risk-selectors';
+import { isAboveLimit } from './utils/assessment';
+import { isAssumed, isSure, isUnrecorded } from './utils/night';
+import { isLowGround } from './utils/risk';
 import { describeAssumption, describeReason, LEVEL_NAMES } from './utils/wording';
 
 const CHECK_AGAIN_AFTER_MS = 12 * HOUR_MS;
@@ -33,33 +26,6 @@ const LEVEL_WITHIN_M = 30;
 
 const selectNoRiskReason = (state: RootState) =>
   selectAltitude(state) ? 'Cabin pressure is not known' : selectNoAltitudeReason(state);
-
-/** Danger signs clear on the way down, and that is no leave to climb again. */
-const selectHadEmergency = (state: RootState) =>
-  selectChecks(state).some(
-    ({ verdict, ts }) => verdict === 'goDown' && isRecent(ts, selectNow(state), WEEK_DAYS * DAY_MS),
-  );
-
-function selectSymptomSentence(state: RootState): string | null {
-  const verdict = selectStandingCheck(state)?.verdict;
-  if (verdict === 'goDown' || verdict === 'worseAtRest') return VERDICT_SENTENCES[verdict];
-  if (selectHadEmergency(state)) return AFTER_EMERGENCY;
-  if (!verdict) return null;
-
-  // Above the limit, "sleep no higher" would read as leave to sleep here.
-  const assessment = selectAssessment(state);
-  const isLastNightKnown = selectTrip(state).lastNight.basis !== 'unrecorded';
-  if (assessment && isLastNightKnown && isOver(assessment.altitudeM, assessment.limitM)) {
-    return `With symptoms, go no higher. ${describeLimit(assessment.limitM, selectUnits(state))}`;
-  }
-  return VERDICT_SENTENCES[verdict];
-}
-
-function selectSituationSentence(state: RootState): string | null {
-  const assessment = selectAssessment(state);
-  const situation = selectSituation(state);
-  return assessment && situation && sentenceFor(situation, assessment.limitM, selectUnits(state));
-}
 
 function selectReason(state: RootState): string {
   const assessment = selectAssessment(state);
@@ -82,7 +48,7 @@ function selectAssumption(state: RootState): string | null {
   if (!assessment) return null;
 
   const { lastNight } = selectTrip(state);
-  const isLimitAssumed = isAssumed(lastNight) && isOver(assessment.altitudeM, assessment.limitM);
+  const isLimitAssumed = isAssumed(lastNight) && isAboveLimit(assessment);
   const night = assessment.assumedNight ?? (isLimitAssumed ? lastNight : null);
   return night && describeAssumption(night, selectUnits(state));
 }
@@ -93,7 +59,7 @@ export function selectRiskTexts(state: RootState) {
     level: assessment?.level ?? null,
     name: assessment ? LEVEL_NAMES[assessment.level] : DASH,
     reason: selectReason(state),
-    sentence: selectSymptomSentence(state) ?? selectSituationSentence(state),
+    sentence: selectSentence(state),
     isEmergency: selectStandingCheck(state)?.verdict === 'goDown',
     assumption: selectAssumption(state),
     reminder: selectReminder(state),
@@ -108,20 +74,10 @@ export function selectRiskCardTexts(state: RootState) {
   return { level, name, sentence, isEmergency, note };
 }
 
-export function selectAdvice(state: RootState): string[] {
-  const check = selectStandingCheck(state);
-  const isAfterEmergency = check?.verdict !== 'goDown' && selectHadEmergency(state);
-  if (isAfterEmergency) return adviceFor('goingDown', selectUnits(state));
-  if (check) return stepsFor(check.verdict, selectUnits(state));
-
-  const situation = selectSituation(state);
-  return situation ? adviceFor(situation, selectUnits(state)) : [];
-}
-
 /** The night that the app wants to hear about: an unsure last one, or else one that raises the level. */
 export function selectDayToAskAbout(state: RootState): number | null {
   const assessment = selectAssessment(state);
-  if (!assessment || Math.round(assessment.altitudeM) < LOW_FROM_M) return null;
+  if (!assessment || isLowGround(assessment.altitudeM)) return null;
 
   const { lastNight } = selectTrip(state);
   return isSure(lastNight) ? (assessment.assumedNight?.day ?? null) : lastNight.day;
@@ -139,7 +95,7 @@ export function selectAscentTile(state: RootState): TileText {
 export function selectDaySoFarText(state: RootState): string | null {
   const assessment = selectAssessment(state);
   const { lastNight } = selectTrip(state);
-  if (!assessment || lastNight.basis === 'unrecorded' || selectAltitude(state)?.isInCabin) {
+  if (!assessment || isUnrecorded(lastNight) || selectAltitude(state)?.isInCabin) {
     return null;
   }
 

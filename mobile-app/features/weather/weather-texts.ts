@@ -10,8 +10,8 @@ import {
   formatLength,
   formatNumber,
   selectNow,
+  selectThisMinute,
   speedQuantity,
-  startOfMinute,
   temperatureQuantity,
   type TileText,
   type Units,
@@ -25,9 +25,7 @@ export function selectPlaceText(state: RootState): string | null {
   return snapshot && describePlace(snapshot, selectFix(state), selectUnits(state));
 }
 
-const selectTodayText = createAppSelector([(state) => startOfMinute(selectNow(state))], (now) =>
-  format(now, 'EEE d MMMM'),
-);
+const selectTodayText = createAppSelector([selectThisMinute], (now) => format(now, 'EEE d MMMM'));
 
 export const selectPlaceOrDate = (state: RootState) =>
   selectPlaceText(state) ?? selectTodayText(state);

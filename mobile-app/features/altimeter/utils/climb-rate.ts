@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@/features/shared';
 import type { Height } from './reading';
-import { riseBetweenM } from './rise';
+import { pressureRiseM, riseBetweenM } from './rise';
 
 const SPAN = { shortestMs: 3 * MINUTE_MS, longestMs: 20 * MINUTE_MS };
 
@@ -15,9 +15,6 @@ export function climbRateMps(readings: Height[], here: Height): number | null {
   const seconds = (here.ts - start.ts) / SECOND_MS;
   const riseM = riseBetweenM(start, here);
   // A barometer vouches for a rise. GPS alone has to clear its own ±.
-  const sureRiseM =
-    start.baroAltM === null || here.baroAltM === null
-      ? riseM - here.errorM
-      : here.baroAltM - start.baroAltM;
+  const sureRiseM = pressureRiseM(start, here) ?? riseM - here.errorM;
   return Math.min(riseM, sureRiseM) / seconds >= SLOWEST_CLIMB_MPS ? riseM / seconds : null;
 }

@@ -2,7 +2,14 @@
 // altitude and not the pressure. A climb moves both, so the lesser of the two rises is the one that counts.
 
 import { z } from 'zod';
-import { type Height, heightSchema, isVague, riseBetweenM } from '@/features/altimeter';
+import {
+  type Height,
+  heightSchema,
+  isVague,
+  pressureRiseM,
+  riseBetweenM,
+  WARM_AIR_SHARE,
+} from '@/features/altimeter';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/features/shared';
 
 export const climbSchema = z.object({
@@ -39,10 +46,7 @@ const FASTEST_CLIMB_MPS = 1.5;
 /** Across a longer gap, too much is unknown for the rise to be called a climb. */
 const LONGEST_BRIDGE_MS = 2 * HOUR_MS;
 
-/** In warm air, the true rise exceeds the one by pressure by up to this share. */
-const WARM_AIR_SHARE = 0.08;
-
-/** A long slope is counted in parts, or that share of it would leave room for a whole correction. */
+/** A long slope is counted in parts, or the allowance for warm air would leave room for a whole correction. */
 const PART_M = 100;
 
 /** A GPS height is left out for this long after a barometer's, which is far finer. */
@@ -72,10 +76,7 @@ function moveTo(climb: Climb, height: Height): Climb {
   if (!last || !areComparable(last, height)) return { ...climb, last: height };
 
   const byAltitudeM = riseBetweenM(last, height);
-  const byPressureM =
-    last.baroAltM === null || height.baroAltM === null
-      ? byAltitudeM
-      : height.baroAltM - last.baroAltM;
+  const byPressureM = pressureRiseM(last, height) ?? byAltitudeM;
   const reachM = (FASTEST_CLIMB_MPS * (height.ts - last.ts)) / SECOND_MS;
   if (Math.abs(byPressureM) > reachM) return { ...climb, last: height };
 

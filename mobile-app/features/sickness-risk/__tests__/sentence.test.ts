@@ -1,6 +1,7 @@
 import { AMERICAN } from '@/test/locales';
 import { evenings, trek } from '@/test/trekking-app';
-import { selectAdvice, selectDaySoFarText, selectRiskTexts } from '../risk-texts';
+import { selectAdvice } from '../advice-texts';
+import { selectDaySoFarText, selectRiskTexts } from '../risk-texts';
 
 const KILIMANJARO = evenings(900, 2720, 3720, 4720);
 

@@ -2,7 +2,7 @@ import { Panel } from '@/features/shared/components/panel';
 import { Body, Bullets } from '@/features/shared/components/text';
 import { usePalette } from '@/features/shared/hooks/use-palette';
 import { useAppSelector } from '@/features/shared/hooks/use-store';
-import { selectAdvice } from '../risk-texts';
+import { selectAdvice } from '../advice-texts';
 import { RED_FLAG_TEXTS } from '../utils/symptom-wording';
 
 const SIGNS_TO_GO_DOWN = [

@@ -11,7 +11,7 @@ import { selectChecks } from '../risk-selectors';
 import { deleteCheck } from '../services/symptom-service';
 import { WEEK_DAYS } from '../utils/day';
 import { type JudgedNight, wasTooHigh } from '../utils/limit';
-import { isSure } from '../utils/night';
+import { isSure, isUnrecorded } from '../utils/night';
 import { summariseCheck } from '../utils/symptom-wording';
 import type { SymptomCheck } from '../utils/symptoms';
 import { describeNight, formatNight } from '../utils/wording';
@@ -33,8 +33,9 @@ function NightRow({ night, isLastNight }: NightRowProps) {
   const units = useAppSelector(selectUnits);
   const [isAsking, setIsAsking] = useState(false);
   const name = isLastNight ? 'Last night' : formatNight(night.day);
-  const title =
-    night.basis === 'unrecorded' ? name : `${name} · ${formatRoundLength(night.altitudeM, units)}`;
+  const title = isUnrecorded(night)
+    ? name
+    : `${name} · ${formatRoundLength(night.altitudeM, units)}`;
   return (
     <>
       <ListRow
@@ -73,7 +74,7 @@ export function TripDiary() {
   const [isWhole, setIsWhole] = useState(false);
 
   const nightRows = nights
-    .filter(({ basis, day }) => basis !== 'unrecorded' || lastNight.day - day < WEEK_DAYS)
+    .filter((night) => !isUnrecorded(night) || lastNight.day - night.day < WEEK_DAYS)
     .map((night) => ({
       ts: night.toTs,
       row: <NightRow key={night.day} night={night} isLastNight={night === lastNight} />,

@@ -14,7 +14,7 @@ import { selectTrip } from '../night-selectors';
 import { selectAssessment, selectChecks } from '../risk-selectors';
 import { timeOn } from '../utils/day';
 import type { JudgedNight } from '../utils/limit';
-import { usualHoursOf } from '../utils/night';
+import { isUnrecorded, usualHoursOf } from '../utils/night';
 
 const MOST_POINTS = 240;
 
@@ -47,7 +47,7 @@ export function useTripChart() {
   const limitM = useAppSelector(selectLimitM);
   const allChecks = useAppSelector(selectChecks);
 
-  const firstNight = allNights.find(({ basis }) => basis !== 'unrecorded') ?? lastNight;
+  const firstNight = allNights.find((night) => !isUnrecorded(night)) ?? lastNight;
   const nights = allNights.filter(({ day }) => day >= firstNight.day);
   const fromTs = timeOn(firstNight.day, 6);
   const { toTs } = usualHoursOf(lastNight.day + 1);

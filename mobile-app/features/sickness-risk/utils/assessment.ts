@@ -9,7 +9,7 @@ import {
   tellingReadings,
 } from './ascent';
 import { tonightsLimitM } from './limit';
-import { isEntered, isSure, type Night, riseFromM } from './night';
+import { isEntered, isOver, isSure, isUnrecorded, type Night, riseFromM } from './night';
 import { assessRisk, rankOf, type Risk } from './risk';
 import type { Trip } from './trip';
 
@@ -29,7 +29,7 @@ export function summarisePast(readings: Height[], trip: Trip, now: number): Past
 
   // The user's word on last night takes the place of the guess that they started at sea level.
   const sureAndAssumed = isEntered(lastNight)
-    ? nights.filter(({ basis }) => basis !== 'unrecorded')
+    ? nights.filter((night) => !isUnrecorded(night))
     : nights;
   return {
     trip,
@@ -66,6 +66,8 @@ export interface Assessment extends Risk {
   aboveLastNightM: number;
   limitM: number;
 }
+
+export const isAboveLimit = ({ altitudeM, limitM }: Assessment) => isOver(altitudeM, limitM);
 
 export function assess(
   here: Height,

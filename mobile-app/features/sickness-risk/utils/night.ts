@@ -66,5 +66,7 @@ export const isSure = (night: Night) => isEntered(night) || night.basis === 'see
 
 export const isAssumed = ({ basis }: Night) => basis === 'assumed' || basis === 'closed';
 
+export const isUnrecorded = ({ basis }: Night) => basis === 'unrecorded';
+
 export const riseFromM = (place: Place, here: Height) =>
   place.height ? riseBetweenM(place.height, here) : shownAltitudeM(here) - place.altitudeM;

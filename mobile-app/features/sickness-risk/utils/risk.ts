@@ -27,6 +27,9 @@ export interface Risk {
 
 type RiskProfile = Pick<Profile, 'priorAMS' | 'acclimatizedAltM'>;
 
+/** It goes by the whole metres that are shown, as the levels do. */
+export const isLowGround = (altitudeM: number) => Math.round(altitudeM) < LOW_FROM_M;
+
 function levelByAltitude(altitudeM: number): RiskLevel {
   if (altitudeM > HIGH_ABOVE_M) return 'high';
   if (altitudeM >= MODERATE_FROM_M) return 'moderate';

@@ -1,8 +1,8 @@
-import type { Assessment } from './assessment';
+import { type Assessment, isAboveLimit } from './assessment';
 import { timeOn, WEEK_DAYS } from './day';
 import { isRestDue, NIGHTLY_STEP_M, wasTooHigh } from './limit';
-import { isOver, isSure, SLACK_M } from './night';
-import { LOW_FROM_M } from './risk';
+import { isOver, isSure, isUnrecorded, SLACK_M } from './night';
+import { isLowGround, LOW_FROM_M } from './risk';
 import type { Trip } from './trip';
 
 /** What matters most now, symptoms aside. It picks the leading sentence and the advice. */
@@ -50,11 +50,11 @@ export function situationOf(assessment: Assessment, trip: Trip, now: number): Si
   const { lastNight } = trip;
   const isWellBelowLastNight = aboveLastNightM < -WELL_BELOW_M;
 
-  if (Math.round(altitudeM) < LOW_FROM_M) {
+  if (isLowGround(altitudeM)) {
     const hasSleptHigh = isSure(lastNight) && lastNight.altitudeM >= LOW_FROM_M;
     return hasSleptHigh && isWellBelowLastNight ? 'goingDown' : 'lowGround';
   }
-  if (isOver(altitudeM, limitM) && lastNight.basis !== 'unrecorded') {
+  if (isAboveLimit(assessment) && !isUnrecorded(lastNight)) {
     if (!canRestMakeUp(assessment, trip)) return 'farAboveLimit';
     return now < timeOn(lastNight.day + 1, LATE_HOUR) ? 'aboveLimit' : 'aboveLimitLate';
   }
